@@ -1,0 +1,48 @@
+"""Finds the passages whose sentences mean something different: prayers and recaps."""
+
+from collections.abc import Sequence
+
+from councilbook.drafting.cues import Cue
+from councilbook.drafting.sentences import Sentence
+
+MAX_PRAYER_SEC = 150.0
+MAX_RECAP_SEC = 150.0
+# Earlier in a meeting, "let's review the assignments" is about the previous meeting's.
+MIN_RECAP_POSITION = 0.55
+
+
+def find_prayer_indexes(sentences: Sequence[Sentence]) -> frozenset[int]:
+    """Return the indexes from each prayer's first words to its amen, or to the end of the speaker's turn."""
+    indexes: set[int] = set()
+    for first in sentences:
+        if first.index in indexes or not first.has_cue(Cue.PRAYER_OPENING, Cue.PETITION):
+            continue
+        indexes.add(first.index)
+        following = []
+        for sentence in sentences[first.index :]:
+            if sentence.start_sec - first.start_sec > MAX_PRAYER_SEC:
+                break
+            following.append(sentence)
+            if sentence.has_cue(Cue.AMEN):
+                break
+        other_speaker_count = sum(sentence.speaker != first.speaker for sentence in following)
+        if following[-1].has_cue(Cue.AMEN) and other_speaker_count <= len(following) // 2:
+            indexes.update(sentence.index for sentence in following)
+        elif first.has_cue(Cue.PRAYER_OPENING):
+            for sentence in following:
+                if sentence.speaker != first.speaker:
+                    break
+                indexes.add(sentence.index)
+    return frozenset(indexes)
+
+
+def find_recap_indexes(sentences: Sequence[Sentence]) -> frozenset[int]:
+    """Return the indexes of the sentences that follow a late call to read the assignments back."""
+    indexes: set[int] = set()
+    for first in sentences[int(len(sentences) * MIN_RECAP_POSITION) :]:
+        if first.has_cue(Cue.RECAP):
+            for sentence in sentences[first.index :]:
+                if sentence.start_sec - first.start_sec > MAX_RECAP_SEC:
+                    break
+                indexes.add(sentence.index)
+    return frozenset(indexes)

@@ -1,0 +1,54 @@
+"""Runs the drafting steps in order."""
+
+from councilbook.drafting.action_items import collect_action_items
+from councilbook.drafting.decisions import collect_decisions
+from councilbook.drafting.entries import EntryWriter
+from councilbook.drafting.future_topics import collect_future_topics
+from councilbook.drafting.marks import attach_tapped_marks, remove_typed_threads
+from councilbook.drafting.schemas import DraftedEntry, MarkKind, MeetingInput
+from councilbook.drafting.scoring import Scores, SentenceScores, score_sentences
+from councilbook.drafting.summary import write_summary
+from councilbook.drafting.topics import TopicWriter
+from councilbook.drafting.transcript import Thread, Transcript, build_transcript
+
+
+def remove_repeated_entries(entries: list[DraftedEntry]) -> list[DraftedEntry]:
+    """Keep the first entry with each wording and assignee, and every entry that fills a mark."""
+    entry_by_identity: dict[tuple[str | None, ...], DraftedEntry] = {}
+    for entry in entries:
+        identity = (entry.kind, entry.text.lower(), entry.suggested_assignee, entry.mark_key)
+        entry_by_identity.setdefault(identity, entry)
+    return list(entry_by_identity.values())
+
+
+def draft_outcomes(
+    meeting: MeetingInput, transcript: Transcript, scores: SentenceScores
+) -> list[DraftedEntry]:
+    """Return the decisions, action items and future topics, in time order."""
+
+    def apply_marks(kind: MarkKind, threads: list[Thread], kind_scores: Scores) -> list[Thread]:
+        marks = [mark for mark in meeting.marks if mark.kind == kind]
+        return attach_tapped_marks(transcript, kind_scores, remove_typed_threads(threads, marks), marks)
+
+    decisions = apply_marks("decision", collect_decisions(transcript, scores.decision), scores.decision)
+    tasks = apply_marks(
+        "actionItem", collect_action_items(transcript, scores.action_item), scores.action_item
+    )
+    writer = EntryWriter(meeting, transcript)
+    entries = [
+        *(writer.write_decision(thread, scores.decision) for thread in decisions),
+        *(writer.write_action_item(thread, scores.action_item) for thread in tasks),
+        *(writer.write_future_topic(thread, scores.decision) for thread in collect_future_topics(transcript)),
+    ]
+    return remove_repeated_entries(sorted(entries, key=lambda entry: entry.start_sec))
+
+
+def draft_minutes(meeting: MeetingInput) -> list[DraftedEntry]:
+    """Return the summary, then the discussion topics, then the other entries in time order."""
+    transcript = build_transcript(meeting)
+    if not transcript.sentences:
+        return []
+    outcomes = draft_outcomes(meeting, transcript, score_sentences(transcript))
+    topic_writer = TopicWriter(transcript)
+    summary = write_summary(transcript, topic_writer.list_subjects(), outcomes, meeting.marks)
+    return [summary, *topic_writer.write_topics(), *outcomes]

@@ -1,0 +1,140 @@
+"""Writes one discussion topic for each section of the meeting."""
+
+import math
+import re
+from collections import Counter
+from collections.abc import Sequence
+
+from councilbook.drafting.agenda import Section
+from councilbook.drafting.cues import Cue
+from councilbook.drafting.schemas import MAX_ENTRY_LENGTH, DraftedEntry
+from councilbook.drafting.sentences import Sentence
+from councilbook.drafting.transcript import Transcript
+from councilbook.drafting.vocabulary import parse_words
+from councilbook.drafting.wording import (
+    capitalize_first,
+    clean_speech,
+    has_unresolved_pronoun,
+    join_list,
+    truncate_text,
+)
+from councilbook.drafting.words import extract_content_stems, normalize_words, split_words
+
+KEY_PHRASE_COUNT = 3
+MIN_KEY_SENTENCE_STEM_COUNT = 3
+MAX_KEY_SENTENCE_WORD_COUNT = 32
+DETERMINERS = parse_words("the a an our their")
+GENERIC_STEMS = extract_content_stems("""
+    time idea point question problem couple people person end rest reason fact case part meeting minute second
+    first last year day name prayer new big best different bunch number
+""")
+NON_REPORT_CUES = (
+    *(Cue.PROCEDURE, Cue.SCRIPTURE, Cue.HYPOTHETICAL, Cue.QUOTATION, Cue.REQUEST, Cue.COMMITMENT),
+    *(Cue.PROPOSAL, Cue.RESOLUTION, Cue.REVERSAL, Cue.DEFERRAL, Cue.FIGURE_OF_SPEECH, Cue.THANKS),
+)
+
+
+def list_noun_phrases(text: str) -> list[str]:
+    """Return the one or two content words after each determiner, as in "the chili dinner"."""
+    words = split_words(text)
+    phrases = []
+    for index, word in enumerate(words):
+        if word.lower() in DETERMINERS:
+            phrase_words = []
+            for next_word in words[index + 1 : index + 3]:
+                if (
+                    not extract_content_stems(next_word) - GENERIC_STEMS
+                    or len(normalize_words(next_word)) > 1
+                ):
+                    break
+                phrase_words.append(next_word)
+            phrases += [" ".join(phrase_words[:length]) for length in range(1, len(phrase_words) + 1)]
+    return phrases
+
+
+class TopicWriter:
+    def __init__(self, transcript: Transcript) -> None:
+        self._transcript = transcript
+        self._section_count_by_stem = Counter(
+            stem
+            for section in transcript.sections
+            for stem in frozenset().union(*(sentence.stems for sentence in section.sentences))
+        )
+
+    def _list_business_sentences(self, section: Section) -> list[Sentence]:
+        excluded_indexes = self._transcript.prayer_indexes | self._transcript.recap_indexes
+        return [sentence for sentence in section.sentences if sentence.index not in excluded_indexes]
+
+    def _weigh_stems(self, sentences: Sequence[Sentence]) -> dict[str, float]:
+        """Return each stem's TF-IDF weight, with the meeting's sections as the documents."""
+        counts = Counter(stem for sentence in sentences for stem in sentence.stems - GENERIC_STEMS)
+        section_count = len(self._transcript.sections)
+        return {
+            stem: count * math.log(1 + section_count / self._section_count_by_stem[stem])
+            for stem, count in counts.items()
+        }
+
+    def list_key_phrases(self, section: Section) -> list[str]:
+        """Return the repeated noun phrases that set `section` apart from the rest of the meeting."""
+        sentences = self._list_business_sentences(section)
+        weight_by_stem = self._weigh_stems(sentences)
+        counts = Counter(phrase for sentence in sentences for phrase in list_noun_phrases(sentence.text))
+
+        def compute_weight(phrase: str) -> float:
+            return sum(weight_by_stem.get(stem, 0.0) for stem in extract_content_stems(phrase))
+
+        phrases: list[str] = []
+        for phrase in sorted(
+            (item for item in counts if counts[item] >= 2), key=compute_weight, reverse=True
+        ):
+            if not extract_content_stems(phrase) & extract_content_stems(" ".join(phrases)):
+                phrases.append(phrase)
+        return phrases[:KEY_PHRASE_COUNT]
+
+    def find_key_statement(self, section: Section) -> str | None:
+        """Return the first sentence of the typed notes, or else the most central report in `section`."""
+        if section.topic and section.topic.notes.strip():
+            return re.split(r"(?<=[.?!])\s+(?=[A-Z])|\n", section.topic.notes.strip())[0].strip(" .-*•")
+        sentences = self._list_business_sentences(section)
+        weight_by_stem = self._weigh_stems(sentences)
+        reports = [
+            sentence
+            for sentence in sentences
+            if len(sentence.stems) >= MIN_KEY_SENTENCE_STEM_COUNT
+            and len(sentence.words) <= MAX_KEY_SENTENCE_WORD_COUNT
+            and not (sentence.is_question or sentence.has_cue(*NON_REPORT_CUES))
+            and not has_unresolved_pronoun(sentence.text)
+        ]
+
+        def compute_centrality(sentence: Sentence) -> float:
+            position = (sentence.index - sentences[0].index) / len(sentences)
+            weight = sum(weight_by_stem.get(stem, 0.0) for stem in sentence.stems)
+            return weight / math.sqrt(len(sentence.words)) * (1 - 0.7 * position)
+
+        best = max(reports, key=compute_centrality, default=None)
+        return f"“{capitalize_first(clean_speech(best.text))}”" if best else None
+
+    def find_title(self, section: Section) -> str | None:
+        return section.subject if section.topic else join_list(self.list_key_phrases(section)) or None
+
+    def list_subjects(self) -> list[str]:
+        """Return the agenda titles that were discussed, or the leading key phrases if there are none."""
+        sections = self._transcript.sections
+        titles = [section.subject for section in sections if section.subject]
+        return titles or [phrase for section in sections for phrase in self.list_key_phrases(section)[:1]]
+
+    def write_topics(self) -> list[DraftedEntry]:
+        entry_by_title: dict[str, DraftedEntry] = {}
+        for section in self._transcript.sections:
+            title = self.find_title(section)
+            if title and title not in entry_by_title:
+                statement = self.find_key_statement(section)
+                text = f"{title}: {statement}" if statement else title
+                entry_by_title[title] = DraftedEntry(
+                    kind="topic",
+                    text=truncate_text(capitalize_first(text), MAX_ENTRY_LENGTH),
+                    start_sec=section.sentences[0].start_sec,
+                    end_sec=max(sentence.end_sec for sentence in section.sentences),
+                    agenda_key=section.agenda_key,
+                )
+        return list(entry_by_title.values())
