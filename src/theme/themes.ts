@@ -3,6 +3,7 @@ export type TintName = 'council' | 'sacrament' | 'success' | 'neutral' | 'warnin
 export interface Tint {
   text: string;
   background: string;
+  border: string;
 }
 
 const lightColors = {
@@ -50,13 +51,13 @@ export const lightTheme: Theme = {
   isDark: false,
   colors: lightColors,
   tints: {
-    council: { text: '#0e7490', background: '#e0f1f5' },
-    sacrament: { text: '#6d28d9', background: '#efe9fb' },
-    success: { text: '#166534', background: '#dcfce7' },
-    neutral: { text: '#475569', background: '#eef1f5' },
-    warning: { text: '#92400e', background: '#fef3c7' },
-    danger: { text: '#b91c1c', background: '#fef2f2' },
-    person: { text: '#0c4a6e', background: '#e0f2fe' },
+    council: { text: '#0e7490', background: '#e0f1f5', border: '#b5dce6' },
+    sacrament: { text: '#6d28d9', background: '#efe9fb', border: '#d9ccf5' },
+    success: { text: '#166534', background: '#dcfce7', border: '#ade8c2' },
+    neutral: { text: '#475569', background: '#eef1f5', border: '#d5dce6' },
+    warning: { text: '#92400e', background: '#fef3c7', border: '#f5dc8c' },
+    danger: { text: '#b91c1c', background: '#fef2f2', border: '#f9c6c6' },
+    person: { text: '#0c4a6e', background: '#e0f2fe', border: '#b6ddf7' },
   },
 };
 
@@ -91,12 +92,12 @@ export const darkTheme: Theme = {
     scrim: 'rgba(2, 6, 23, 0.7)',
   },
   tints: {
-    council: { text: '#67c7dd', background: '#123744' },
-    sacrament: { text: '#c4b5fd', background: '#2e2557' },
-    success: { text: '#86efac', background: '#143524' },
-    neutral: { text: '#cbd5e1', background: '#334155' },
-    warning: { text: '#fcd34d', background: '#3d2e0c' },
-    danger: { text: '#fca5a5', background: '#451a1e' },
-    person: { text: '#bae6fd', background: '#12354d' },
+    council: { text: '#67c7dd', background: '#123744', border: '#1d5466' },
+    sacrament: { text: '#c4b5fd', background: '#2e2557', border: '#473b80' },
+    success: { text: '#86efac', background: '#143524', border: '#215438' },
+    neutral: { text: '#cbd5e1', background: '#334155', border: '#475569' },
+    warning: { text: '#fcd34d', background: '#3d2e0c', border: '#614a15' },
+    danger: { text: '#fca5a5', background: '#451a1e', border: '#702b31' },
+    person: { text: '#bae6fd', background: '#12354d', border: '#1d5174' },
   },
 };
