@@ -1,0 +1,55 @@
+from datetime import date
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from councilbook.core.models import Base, CreatedAt, OrgId, PrimaryKey, build_org_foreign_key
+
+
+class ActionItemStatus(StrEnum):
+    OPEN = "open"
+    IN_PROGRESS = "inProgress"
+    DONE = "done"
+    CANCELLED = "cancelled"
+
+
+UNFINISHED_STATUSES = (ActionItemStatus.OPEN, ActionItemStatus.IN_PROGRESS)
+
+
+class ActionItem(Base):
+    __tablename__ = "action_items"
+    __table_args__ = (
+        UniqueConstraint("org_id", "id"),
+        build_org_foreign_key("meeting_id", "meetings"),
+        build_org_foreign_key("draft_entry_id", "draft_entries", on_delete="SET NULL"),
+        build_org_foreign_key("assignee_id", "members"),
+        build_org_foreign_key("assigned_by", "members"),
+    )
+
+    id: Mapped[PrimaryKey]
+    org_id: Mapped[OrgId]
+    meeting_id: Mapped[UUID | None] = mapped_column(index=True)
+    draft_entry_id: Mapped[UUID | None] = mapped_column(unique=True)
+    title: Mapped[str]
+    assignee_id: Mapped[UUID] = mapped_column(index=True)
+    assigned_by: Mapped[UUID] = mapped_column(index=True)
+    due_date: Mapped[date | None]
+    status: Mapped[ActionItemStatus] = mapped_column(default=ActionItemStatus.OPEN)
+    created_at: Mapped[CreatedAt]
+
+
+class Comment(Base):
+    __tablename__ = "comments"
+    __table_args__ = (
+        build_org_foreign_key("action_item_id", "action_items"),
+        build_org_foreign_key("author_id", "members"),
+    )
+
+    id: Mapped[PrimaryKey]
+    org_id: Mapped[OrgId]
+    action_item_id: Mapped[UUID] = mapped_column(index=True)
+    author_id: Mapped[UUID]
+    body: Mapped[str]
+    created_at: Mapped[CreatedAt]

@@ -1,0 +1,3 @@
+from councilbook.jobs.runner import PeriodicTask
+
+PERIODIC_TASKS: list[PeriodicTask] = []

@@ -1,0 +1,3 @@
+from councilbook.jobs.runner import JobType
+
+JOB_TYPES: list[JobType] = []
