@@ -1,4 +1,4 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 
 import type { Services } from './types';
 
@@ -9,7 +9,7 @@ interface ServicesProviderProps {
   children: ReactNode;
 }
 
-export function ServicesProvider({ services, children }: ServicesProviderProps) {
+export function ServicesProvider({ services, children }: ServicesProviderProps): ReactElement {
   return <ServicesContext value={services}>{children}</ServicesContext>;
 }
 

@@ -50,6 +50,7 @@ export interface DatePickerProps {
   /** 'date' keeps the time of day of `value`; 'time' keeps its date. */
   mode: 'date' | 'time';
   value: Date;
+  /** The first selectable day. Ignored in 'time' mode. */
   minimumDate?: Date;
   onConfirm(value: Date): void;
   onCancel(): void;
@@ -97,6 +98,7 @@ export interface PdfOptions {
   paperSize: PaperSize;
 }
 
+/** The service sets the page size and margins, so `html` needs no `@page` rule. */
 export interface PrintingService {
   /** Resolves when the user cancels, too. */
   printHtml(html: string, paperSize: PaperSize): Promise<void>;
@@ -160,6 +162,7 @@ export interface CrashReporterService {
 }
 
 export interface SplashScreenService {
+  /** The splash screen stays until this is called. */
   hide(): void;
 }
 

@@ -1,0 +1,5 @@
+import { openSettings } from 'expo-linking';
+
+import type { SystemSettingsService } from '../types';
+
+export const systemSettings: SystemSettingsService = { open: () => openSettings() };
