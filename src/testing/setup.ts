@@ -14,5 +14,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-// Without this mock, each icon loads its font and sets state after the test's last await.
-jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+// The real icon is a text glyph, which would become part of each row's accessible name and text content.
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+
+// react-native-element-dropdown opens its menu only after it has measured its position.
+beforeEach(() => {
+  const { measureInWindow } = jest.requireActual('@react-native/jest-preset/jest/MockNativeMethods').default;
+  measureInWindow.mockImplementation((onMeasure: (...frame: number[]) => void) => onMeasure(0, 0, 400, 48));
+});
