@@ -26,8 +26,6 @@ from councilbook.recordings.routes import router as recordings_router
 from councilbook.sacrament.routes import router as sacrament_router
 from councilbook.search.routes import router as search_router
 
-MAX_BODY_BYTES = 2 * 1024 * 1024
-
 # Routes are matched in order, and agenda polls are the most frequent request.
 ROUTERS: list[APIRouter] = [
     agenda_router,
@@ -51,7 +49,6 @@ def build_api() -> FastAPI:
         title="Councilbook",
         version="1.0.0",
         docs=None,
-        max_body_size=MAX_BODY_BYTES,
         # Spans and exception logs would carry search terms and meeting content.
         telemetry={"tracing": False, "metrics": False, "logs": False},
         lifespan=_manage_runtime,

@@ -1,6 +1,6 @@
 from structlog.testing import capture_logs
 
-from councilbook.main import MAX_BODY_BYTES
+from councilbook.http.middleware import MAX_BODY_BYTES
 from councilbook.organizations import members
 from tests.support.api_user import get_error
 

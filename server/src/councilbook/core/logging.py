@@ -21,5 +21,5 @@ def describe_exception(error: BaseException) -> dict[str, object]:
     frames = traceback.extract_tb(error.__traceback__)
     return {
         "exception_type": type(error).__qualname__,
-        "stack": [f"{frame.filename}:{frame.lineno} {frame.name}" for frame in frames[-20:]],
+        "frames": [f"{frame.filename}:{frame.lineno} {frame.name}" for frame in frames[-20:]],
     }
