@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { type ColorName, createStyles, radius, sizes, spacing, useTheme } from '../theme';
+import { type ColorName, createStyles, radius, sizes, spacing, useIsLargeText, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -42,6 +42,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const labelColor = LABEL_COLORS[variant];
   const labelVariant = ({ compact: 'label', regular: 'title', large: 'header' } as const)[size];
 
@@ -54,7 +55,9 @@ export function Button({
       style={[styles.button, styles[size], styles[variant], isPending && styles.pending]}
     >
       {isPending && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
-      {icon && !isPending && <Icon name={icon} size={size === 'compact' ? 18 : 20} color={labelColor} />}
+      {icon && !isPending && !isLargeText && (
+        <Icon name={icon} size={size === 'compact' ? 18 : 20} color={labelColor} />
+      )}
       <Text variant={labelVariant} color={labelColor} align="center" style={styles.label}>
         {label}
       </Text>

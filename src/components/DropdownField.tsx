@@ -152,7 +152,7 @@ export function DropdownField<Value extends string>({
           styles.menu,
           {
             top: insets.top + spacing.lg,
-            left: (width - menuWidth) / 2,
+            left: 'auto',
             width: menuWidth,
             maxHeight: height * MENU_HEIGHT_RATIO,
           },
@@ -190,6 +190,7 @@ const useStyles = createStyles(({ colors }) => ({
   hidden: { display: 'none' },
   menu: {
     position: 'absolute',
+    alignSelf: 'center',
     overflow: 'hidden',
     borderRadius: radius.sheet,
     borderWidth: 1,

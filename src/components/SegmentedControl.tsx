@@ -5,6 +5,8 @@ import { createStyles, radius, shadows, spacing } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const MAX_FONT_SCALE = 1.5;
+
 export interface SegmentOption<Value extends string> {
   value: Value;
   label: string;
@@ -42,11 +44,20 @@ export function SegmentedControl<Value extends string>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="label" color={isSelected ? 'text' : 'textSecondary'} style={styles.label}>
+              <Text
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                variant="label"
+                color={isSelected ? 'text' : 'textSecondary'}
+                style={styles.label}
+              >
                 {option.label}
               </Text>
               {option.count !== undefined && (
-                <Text variant="chip" color={isSelected ? 'text' : 'textMuted'}>
+                <Text
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}
+                  variant="chip"
+                  color={isSelected ? 'text' : 'textMuted'}
+                >
                   {option.count}
                 </Text>
               )}

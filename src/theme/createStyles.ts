@@ -1,4 +1,4 @@
-import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
+import { type ImageStyle, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 import { darkTheme, lightTheme, type Theme } from './themes';
 import { useTheme } from './useTheme';
@@ -9,8 +9,8 @@ type NamedStyles = Record<string, ViewStyle | TextStyle | ImageStyle>;
 export function createStyles<Styles extends NamedStyles>(
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {
-  const lightStyles = buildStyles(lightTheme);
-  const darkStyles = buildStyles(darkTheme);
+  const lightStyles = StyleSheet.create(buildStyles(lightTheme));
+  const darkStyles = StyleSheet.create(buildStyles(darkTheme));
 
   return function useStyles() {
     return useTheme().isDark ? darkStyles : lightStyles;
