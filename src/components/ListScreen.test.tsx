@@ -3,6 +3,9 @@ import { render, screen } from '@testing-library/react-native';
 import { ListScreen } from './ListScreen';
 import { Text } from './Text';
 
+// FlashList sets state in an animation frame, which real timers would run outside act().
+jest.useFakeTimers();
+
 function renderList(names: string[]) {
   return render(
     <ListScreen
