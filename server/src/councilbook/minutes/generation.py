@@ -35,7 +35,7 @@ def store_drafted_entries(
     created_at = get_current_time()
     new_entries = []
     # The summary is composed from all of the meeting's entries, not from one recording.
-    for drafted in (entry for entry in entries if entry.kind != EntryKind.SUMMARY):
+    for drafted in (entry for entry in entries if entry.kind != "summary"):
         item = item_by_key.get(drafted.agenda_key or "")
         entry = _find_counterpart(stored_entries, drafted, recording, item)
         if entry is None:
@@ -114,7 +114,7 @@ def _map_member_names(session: Session, meeting: Meeting) -> dict[str, UUID]:
     series_member_ids = set(
         session.scalars(select(SeriesMember.member_id).where(SeriesMember.series_id == meeting.series_id))
     )
-    member_id_by_name = {}
+    member_id_by_name: dict[str, UUID] = {}
     for group in (members, [member for member in members if member.id in series_member_ids]):
         counts = Counter(member.display_name for member in group)
         member_id_by_name |= {m.display_name: m.id for m in group if counts[m.display_name] == 1}
