@@ -1,5 +1,6 @@
 """Runs each job to completion once, through duplicate messages, killed workers and an emptied Redis."""
 
+import threading
 from collections.abc import Callable, Iterator, Mapping
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass
@@ -9,6 +10,7 @@ from uuid import UUID
 
 import structlog
 from sqlalchemy import ColumnElement, and_, or_, select, update
+from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.orm import Session
 
 from councilbook.core.clock import get_current_time
@@ -46,6 +48,25 @@ class JobContext:
         with self.runtime.owner_sessions.begin() as session:
             self.update_job(session, lease_expires_at=_get_lease_expiry(self.runtime), **values)
             yield session
+
+    @contextmanager
+    def hold_lease(self) -> Iterator[None]:
+        """Extends the lease from a thread, for a handler whose steps can outlast it."""
+        is_released = threading.Event()
+
+        def extend_lease() -> None:
+            while not is_released.wait(self.runtime.settings.job_lease_sec / 4):
+                # The handler's next transaction reports either error.
+                with suppress(LeaseLostError, SQLAlchemyError), self.begin_transaction():
+                    pass
+
+        thread = threading.Thread(target=extend_lease, daemon=True)
+        thread.start()
+        try:
+            yield
+        finally:
+            is_released.set()
+            thread.join()
 
     def update_job(self, session: Session, **values: Any) -> None:
         is_this_attempt = and_(

@@ -68,7 +68,7 @@ def report_capture_state(recording_id: UUID, body: CaptureReport, context: Leade
 def start_upload(
     recording_id: UUID, body: UploadManifest, context: LeaderRequest, runtime: AppRuntime
 ) -> UploadRead:
-    """Returns a signed URL for each part that the server lacks. Repeat the call to resume or to renew URLs."""
+    """Returns a signed URL for each part that the server lacks. Repeat it to resume or to renew URLs."""
     object_store = runtime.services.object_store
     return UploadRead(
         missing_parts=uploads.start_upload(context.session, context.actor, object_store, recording_id, body)

@@ -16,7 +16,7 @@ from councilbook.jobs.service import enqueue_job
 from councilbook.meetings.locking import lock_meeting, lock_unapproved_meeting
 from councilbook.meetings.models import Meeting, MeetingStatus
 from councilbook.meetings.status import update_ended_status
-from councilbook.minutes.models import KEPT_REVIEWS, DraftEntry
+from councilbook.minutes.generation import delete_unreviewed_entries
 from councilbook.organizations.audit import AuditAction, record_audit_event
 from councilbook.organizations.models import Series
 from councilbook.recordings.models import (
@@ -114,9 +114,7 @@ def discard_recording(session: Session, recording_id: UUID) -> Recording:
 
 def delete_recording(session: Session, actor: Actor, recording_id: UUID, *, keep_transcript: bool) -> None:
     meeting, recording = _lock_unapproved_recording(session, recording_id)
-    deletes_transcript = (
-        not keep_transcript or recording.has_speech is False or not _is_transcribed(recording)
-    )
+    deletes_transcript = not (keep_transcript and recording.has_speech)
     if recording.deleted_at or (recording.audio_deleted_at and not deletes_transcript):
         return
     now = get_current_time()
@@ -124,7 +122,8 @@ def delete_recording(session: Session, actor: Actor, recording_id: UUID, *, keep
     recording.audio_deleted_at, recording.state = now, RecordingState.READY
     if deletes_transcript:
         recording.deleted_at, recording.state = now, RecordingState.DISCARDED
-        _delete_transcript(session, recording)
+        session.execute(delete(TranscriptSegment).where(TranscriptSegment.recording_id == recording.id))
+        delete_unreviewed_entries(session, recording)
     enqueue_object_deletion(session, recording.object_prefix)
     update_ended_status(session, meeting)
     record_audit_event(
@@ -151,19 +150,3 @@ def _lock_unapproved_recording(session: Session, recording_id: UUID) -> tuple[Me
     meeting = lock_unapproved_meeting(session, recording.meeting_id)
     session.refresh(recording)
     return meeting, recording
-
-
-def _is_transcribed(recording: Recording) -> bool:
-    return recording.has_speech is not None or recording.state == RecordingState.READY
-
-
-def _delete_transcript(session: Session, recording: Recording) -> None:
-    """Also deletes the suggestions drafted from it that nobody kept, because they quote it."""
-    session.execute(delete(TranscriptSegment).where(TranscriptSegment.recording_id == recording.id))
-    session.execute(
-        delete(DraftEntry).where(
-            DraftEntry.recording_id == recording.id,
-            DraftEntry.created_by.is_(None),
-            DraftEntry.review.not_in(KEPT_REVIEWS),
-        )
-    )
