@@ -1,0 +1,37 @@
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Index
+from sqlalchemy.dialects.postgresql import TSVECTOR
+from sqlalchemy.orm import Mapped, mapped_column
+
+from councilbook.core.models import Base, OrgId, build_org_foreign_key
+
+
+class SearchKind(StrEnum):
+    MEETING = "meeting"
+    DECISION = "decision"
+    ACTION_ITEM = "actionItem"
+    TRANSCRIPT = "transcript"
+
+
+class SearchDocument(Base):
+    """The index. Triggers on the source tables write it, and only `search_visible_documents` reads it."""
+
+    __tablename__ = "search_documents"
+    __table_args__ = (
+        build_org_foreign_key("meeting_id", "meetings"),
+        Index(
+            None, "org_id", "kind", "vector", postgresql_using="gin", postgresql_with={"fastupdate": "off"}
+        ),
+    )
+
+    # The id of the meeting, draft entry, action item or recording.
+    source_id: Mapped[UUID] = mapped_column(primary_key=True)
+    kind: Mapped[SearchKind] = mapped_column(primary_key=True)
+    # A transcript has one document per block of segments. For the other kinds this is 0.
+    first_segment_index: Mapped[int] = mapped_column(primary_key=True)
+    org_id: Mapped[OrgId]
+    meeting_id: Mapped[UUID | None] = mapped_column(index=True)
+    # Null only inside a transaction that has changed the block's segments.
+    vector: Mapped[str | None] = mapped_column(TSVECTOR)
