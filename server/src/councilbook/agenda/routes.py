@@ -1,3 +1,71 @@
-from fastapi import APIRouter
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Header, Response
+
+from councilbook.agenda import polling, service
+from councilbook.agenda.schemas import (
+    AgendaItemCreate,
+    AgendaItemMove,
+    AgendaItemPatch,
+    AgendaItemRead,
+    AgendaRead,
+)
+from councilbook.auth.actor import assume_member_role
+from councilbook.auth.dependencies import AuthSessionId, MemberRequest
+from councilbook.http.dependencies import AppRuntime, ConnectionReservation
 
 router = APIRouter(tags=["agenda"])
+
+
+@router.get(
+    "/meetings/{meeting_id}/agenda",
+    response_model=AgendaRead,
+    responses={HTTPStatus.NOT_MODIFIED.value: {"description": "The agenda matches If-None-Match"}},
+)
+def get_agenda(
+    meeting_id: UUID,
+    runtime: AppRuntime,
+    auth_session_id: AuthSessionId,
+    _: ConnectionReservation,
+    if_none_match: Annotated[str | None, Header(max_length=100)] = None,
+) -> Response:
+    # `MemberRequest` would open a transaction and an ORM session, which an unchanged poll does not need.
+    if if_none_match and polling.is_agenda_unchanged(
+        runtime.engine, auth_session_id=auth_session_id, meeting_id=meeting_id, etag=if_none_match
+    ):
+        return Response(status_code=HTTPStatus.NOT_MODIFIED, headers={"ETag": if_none_match})
+    with runtime.owner_sessions.begin() as session:
+        assume_member_role(session, auth_session_id)
+        agenda = polling.load_agenda(session, meeting_id)
+    return Response(
+        agenda.model_dump_json(by_alias=True),
+        media_type="application/json",
+        headers={"ETag": polling.build_etag(agenda.meeting.revision)},
+    )
+
+
+@router.post("/agenda-items", status_code=HTTPStatus.CREATED)
+def create_agenda_item(body: AgendaItemCreate, context: MemberRequest) -> AgendaItemRead:
+    return AgendaItemRead.model_validate(service.create_item(context.session, context.actor, body))
+
+
+@router.patch("/agenda-items/{item_id}")
+def update_agenda_item(item_id: UUID, body: AgendaItemPatch, context: MemberRequest) -> AgendaItemRead:
+    return AgendaItemRead.model_validate(service.update_item(context.session, context.actor, item_id, body))
+
+
+@router.delete("/agenda-items/{item_id}", status_code=HTTPStatus.NO_CONTENT)
+def delete_agenda_item(item_id: UUID, context: MemberRequest) -> None:
+    service.delete_item(context.session, context.actor, item_id)
+
+
+@router.post("/agenda-items/{item_id}/restore", status_code=HTTPStatus.NO_CONTENT)
+def restore_agenda_item(item_id: UUID, context: MemberRequest) -> None:
+    service.restore_item(context.session, context.actor, item_id)
+
+
+@router.post("/agenda-items/{item_id}/move", status_code=HTTPStatus.NO_CONTENT)
+def move_agenda_item(item_id: UUID, body: AgendaItemMove, context: MemberRequest) -> None:
+    service.move_item(context.session, context.actor, item_id, after_item_id=body.after_item_id)

@@ -16,7 +16,7 @@ def lock_meeting(session: Session, meeting_id: UUID) -> Meeting:
     The lock is advisory because `FOR UPDATE` needs the UPDATE policy, which the role `member` fails.
     """
     meeting = get_visible_row(session, Meeting, meeting_id)
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(str(meeting_id), 0))))
+    _acquire_advisory_lock(session, meeting_id)
     session.refresh(meeting)
     return meeting
 
@@ -26,3 +26,17 @@ def lock_unapproved_meeting(session: Session, meeting_id: UUID) -> Meeting:
     if meeting.status == MeetingStatus.APPROVED:
         raise ConflictError(f"Meeting {meeting_id} is approved and read-only", code="meeting_approved")
     return meeting
+
+
+def lock_series(session: Session, series_id: UUID) -> None:
+    """Serializes carry-over and recurrence within a series. Take it before a meeting's lock."""
+    _acquire_advisory_lock(session, series_id)
+
+
+def lock_series_and_meeting(session: Session, meeting_id: UUID) -> Meeting:
+    lock_series(session, get_visible_row(session, Meeting, meeting_id).series_id)
+    return lock_unapproved_meeting(session, meeting_id)
+
+
+def _acquire_advisory_lock(session: Session, row_id: UUID) -> None:
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(str(row_id), 0))))
