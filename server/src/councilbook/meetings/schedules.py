@@ -98,8 +98,7 @@ def _apply_rule_change(
         if new_rule is None or not is_occurrence_date(new_rule, day):
             dropped_meetings.append(meeting)
             continue
-        is_unedited = meeting.revision == meeting.generated_revision
-        if is_unedited or meeting.starts_at == get_occurrence_start(old_rule, day, time_zone):
+        if meeting.starts_at == get_occurrence_start(old_rule, day, time_zone):
             meeting.starts_at = get_occurrence_start(new_rule, day, time_zone)
         if meeting.location == old_rule.location:
             meeting.location = new_rule.location

@@ -14,6 +14,7 @@ from councilbook.meetings.models import PLANNED_STATUSES, Meeting, MeetingStatus
 from councilbook.meetings.schemas import MeetingCreate, MeetingPatch
 from councilbook.meetings.status import require_status
 from councilbook.organizations.models import Series, SeriesType
+from councilbook.sacrament.template import apply_programme_template
 
 
 def create_meeting(session: Session, actor: Actor, body: MeetingCreate) -> Meeting:
@@ -30,7 +31,9 @@ def insert_meeting_with_agenda(
 ) -> None:
     session.add(meeting)
     session.flush()
-    if series.type != SeriesType.SACRAMENT:
+    if series.type == SeriesType.SACRAMENT:
+        apply_programme_template(session, meeting)
+    else:
         copy_standing_items(session, meeting, item_ids)
     session.flush()
 
