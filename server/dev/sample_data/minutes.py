@@ -195,4 +195,5 @@ def _add_typed_entries(
             due_date=due_date,
             status=ActionItemStatus.DONE if assignment.is_done else ActionItemStatus.OPEN,
             created_at=meeting.ended_at,
+            finished_at=meeting.starts_at + timedelta(days=3) if assignment.is_done else None,
         )

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
+from councilbook.action_items.notifications import enqueue_meeting_assignment_mail
 from councilbook.agenda.queries import list_agenda_items
 from councilbook.auth.actor import Actor
 from councilbook.core.clock import get_current_time
@@ -17,6 +18,8 @@ from councilbook.minutes.models import EntryReview
 from councilbook.minutes.queries import list_entries
 from councilbook.minutes.summary import refresh_summary
 from councilbook.organizations.audit import AuditAction, record_audit_event
+from councilbook.recordings.retention import start_retention, stop_retention
+from councilbook.recordings.service import resume_late_recordings
 
 
 def approve_minutes(session: Session, actor: Actor, meeting_id: UUID) -> None:
@@ -34,6 +37,8 @@ def approve_minutes(session: Session, actor: Actor, meeting_id: UUID) -> None:
     meeting.approved_by, meeting.approved_at = actor.member_id, get_current_time()
     session.flush()
     record_audit_event(session, actor, action=AuditAction.MINUTES_APPROVED, subject_id=meeting_id)
+    enqueue_meeting_assignment_mail(session, meeting)
+    start_retention(session, meeting)
 
 
 def reopen_minutes(session: Session, actor: Actor, meeting_id: UUID) -> None:
@@ -45,4 +50,6 @@ def reopen_minutes(session: Session, actor: Actor, meeting_id: UUID) -> None:
     meeting.reopened_by, meeting.reopened_at = actor.member_id, get_current_time()
     session.flush()
     record_audit_event(session, actor, action=AuditAction.MINUTES_REOPENED, subject_id=meeting_id)
+    stop_retention(session, meeting)
+    resume_late_recordings(session, meeting)
     update_ended_status(session, meeting)
