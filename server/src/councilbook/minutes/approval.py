@@ -9,6 +9,7 @@ from councilbook.agenda.queries import list_agenda_items
 from councilbook.auth.actor import Actor
 from councilbook.core.clock import get_current_time
 from councilbook.core.errors import ConflictError
+from councilbook.meetings.carry_over import carry_over_future_topics
 from councilbook.meetings.locking import lock_meeting, lock_unapproved_meeting
 from councilbook.meetings.models import MeetingStatus
 from councilbook.meetings.status import get_ended_status, update_ended_status
@@ -37,6 +38,7 @@ def approve_minutes(session: Session, actor: Actor, meeting_id: UUID) -> None:
     meeting.approved_by, meeting.approved_at = actor.member_id, get_current_time()
     session.flush()
     record_audit_event(session, actor, action=AuditAction.MINUTES_APPROVED, subject_id=meeting_id)
+    carry_over_future_topics(session, meeting)
     enqueue_meeting_assignment_mail(session, meeting)
     start_retention(session, meeting)
 
