@@ -10,7 +10,6 @@ import archive from './en/archive.json';
 import auth from './en/auth.json';
 import callings from './en/callings.json';
 import common from './en/common.json';
-import errors from './en/errors.json';
 import home from './en/home.json';
 import meetings from './en/meetings.json';
 import recorder from './en/recorder.json';
@@ -27,7 +26,6 @@ const english = {
   auth,
   callings,
   common,
-  errors,
   home,
   meetings,
   recorder,

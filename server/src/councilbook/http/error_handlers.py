@@ -23,6 +23,7 @@ from councilbook.core.schemas import ErrorBody, FieldError
 
 # A trigger raises this SQLSTATE with an API error code as its message.
 CONFLICT_SQLSTATE = "CB409"
+HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "too_large"}
 
 
 def build_error_response(
@@ -51,9 +52,8 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_exception(request: Request, error: HTTPException) -> Response:
-        response = build_error_response(
-            error.status_code, HTTPStatus(error.status_code).name.lower(), error.detail
-        )
+        code = HTTP_ERROR_CODES.get(error.status_code, ApiError.code)
+        response = build_error_response(error.status_code, code, error.detail)
         response.headers.update(error.headers or {})
         return response
 

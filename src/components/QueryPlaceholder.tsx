@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '../lib/api/errors';
+import type { QueryState } from '../lib/api/queryState';
+import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
+import { Skeleton } from './Skeleton';
+
+interface QueryPlaceholderProps {
+  query: QueryState<unknown>;
+  /** Says who may see the record. */
+  noAccessMessage?: string;
+}
+
+/** What a screen shows while `query.data` is undefined: no access, offline, an error or a skeleton. */
+export function QueryPlaceholder({ query, noAccessMessage }: QueryPlaceholderProps): ReactElement {
+  const { t } = useTranslation();
+
+  if (query.isHidden) {
+    const message = noAccessMessage ?? t('sync.noAccess.message');
+    return (
+      <EmptyState
+        icon="lock-closed-outline"
+        tint="neutral"
+        title={t('sync.noAccess.title')}
+        message={message}
+      />
+    );
+  }
+  if (query.isOffline) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        tint="warning"
+        title={t('sync.notCached.title')}
+        message={t('sync.notCached.message')}
+      />
+    );
+  }
+  if (query.error) {
+    return (
+      <ErrorState
+        title={t('sync.loadFailed')}
+        message={getErrorMessage(query.error)}
+        onRetry={query.refetch}
+        isRetrying={query.isFetching}
+      />
+    );
+  }
+  return <Skeleton />;
+}

@@ -1,0 +1,46 @@
+import { i18n } from '../../locales';
+import { useEnqueueMutation } from '../offline/hooks';
+import { useServices } from '../services/ServicesContext';
+import type { Mutation, Schemas } from './endpoints';
+import type { QueryState } from './queryState';
+import { useApiQuery } from './useApiQuery';
+
+export type Member = Schemas['MemberRead'];
+
+const MEMBERS_STALE_TIME_MS = 60_000;
+
+function applyMemberMutation(members: Member[], mutation: Mutation): Member[] {
+  if (mutation.endpoint !== 'POST /members' || members.some(({ id }) => id === mutation.body.id))
+    return members;
+  return [...members, { ...mutation.body, role: 'member', active: true, hasAccount: false, email: null }];
+}
+
+/** Includes deactivated members, whose names past records still show. */
+export function useMembers(): QueryState<Member[]> {
+  return useApiQuery(
+    'GET /members',
+    {},
+    { applyMutation: applyMemberMutation, staleTimeMs: MEMBERS_STALE_TIME_MS },
+  );
+}
+
+/** Returns a lookup from a member's id to their name. */
+export function useGetMemberName(): (memberId: string | null | undefined) => string | undefined {
+  const members = useMembers().data;
+  const namesById = new Map(members?.map((member) => [member.id, member.displayName]));
+  return (memberId) => (memberId ? namesById.get(memberId) : undefined);
+}
+
+/** Returns a function that adds a member without an account, also offline, and returns their id. */
+export function useAddMember(): (displayName: string) => string {
+  const { ids } = useServices();
+  const enqueueMutation = useEnqueueMutation();
+  return (displayName) => {
+    const id = ids.createUuid();
+    enqueueMutation(
+      { endpoint: 'POST /members', body: { id, displayName } },
+      { label: i18n.t('sync.addMember'), text: displayName },
+    );
+    return id;
+  };
+}

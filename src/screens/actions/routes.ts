@@ -1,0 +1,15 @@
+import type { RouteDefinition } from '../../navigation/types';
+import { ActionListScreen } from './ActionListScreen';
+
+declare module '../../navigation/types' {
+  interface RouteParams {
+    ActionList: undefined;
+    ActionDetail: { actionItemId: string };
+    ActionEditor:
+      { actionItemId?: string; meetingId?: string; title?: string; assigneeId?: string } | undefined;
+  }
+}
+
+export const actionRoutes: RouteDefinition[] = [
+  { name: 'ActionList', component: ActionListScreen, titleKey: 'common.tabs.actions', path: 'actions' },
+];
