@@ -41,7 +41,8 @@ def list_part_rows(session: Session, meeting_ids: Sequence[UUID]) -> list[PartRo
         select(AgendaItem, ProgrammePart)
         .outerjoin(ProgrammePart, ProgrammePart.agenda_item_id == AgendaItem.id)
         .where(
-            AgendaItem.meeting_id.in_(meeting_ids), AgendaItem.deleted_at.is_(None) | ProgrammePart.is_suspended
+            AgendaItem.meeting_id.in_(meeting_ids),
+            AgendaItem.deleted_at.is_(None) | ProgrammePart.is_suspended,
         )
         .order_by(AgendaItem.position, AgendaItem.id)
     )

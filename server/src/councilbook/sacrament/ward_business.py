@@ -22,7 +22,10 @@ from councilbook.sacrament.schemas import WardBusinessCreate
 def confirm_ward_business(session: Session, actor: Actor, meeting_id: UUID, body: WardBusinessCreate) -> None:
     """Advances all of the callings or none. One that was already advanced keeps its date and meeting."""
     programme = get_programme(session, meeting_id)
-    today, meeting_date = get_local_date(actor.time_zone), get_local_date(actor.time_zone, programme.starts_at)
+    today, meeting_date = (
+        get_local_date(actor.time_zone),
+        get_local_date(actor.time_zone, programme.starts_at),
+    )
     is_upcoming = programme.status in UNSTARTED_STATUSES and meeting_date > today
     if is_upcoming or programme.status == MeetingStatus.CANCELLED:
         raise ConflictError(f"Meeting {meeting_id} has not been held", code="meeting_not_held")
