@@ -1,8 +1,8 @@
 import pytest
 
-from dev.sample_data.callings import insert_calling, insert_planned_release
 from councilbook.callings.models import PositionSetting
 from dev.factories import insert_row
+from dev.sample_data.callings import insert_calling, insert_planned_release
 from tests.support.request_role import is_statement_allowed
 
 LEADERS = {"admin", "bishop", "president"}
@@ -26,7 +26,7 @@ EXPECTED_MEMBERS = {
     INSERT_CALLING.format(":member_id"): LEADERS,
     INSERT_CALLING.format(":bishop_id"): {"bishop"},
     "SELECT FROM planned_releases": LEADERS,
-    "INSERT INTO planned_releases (calling_id, org_id, release_date) VALUES (:sustained, :org_id, now())": LEADERS,
+    "INSERT INTO planned_releases VALUES (:sustained, :org_id, now())": LEADERS,
     "UPDATE planned_releases SET release_date = now()": LEADERS,
     "DELETE FROM planned_releases": LEADERS,
     "SELECT FROM position_settings": EVERYONE,

@@ -39,7 +39,9 @@ def test_the_database_applies_the_access_table(runtime, session, ward, other_war
     scheduled, approved = insert_sacrament_meeting(session, ward), insert_sacrament_meeting(session, ward)
     mark_meeting_approved(session, approved, ward.members["bishop"])
     insert_row(session, Hymn(org_id=org_id, lookup_key="number:2", number=2, title="The Spirit of God"))
-    insert_row(session, SeriesMember(org_id=org_id, series_id=series.id, member_id=ward.members["councilMember"].id))
+    insert_row(
+        session, SeriesMember(org_id=org_id, series_id=series.id, member_id=ward.members["councilMember"].id)
+    )
     deactivated = ward.members["Don Whitaker"]
     deactivated.role, deactivated.active = "admin", False
     members = {key: ward.members[key] for key in EVERYONE}
@@ -53,7 +55,9 @@ def test_the_database_applies_the_access_table(runtime, session, ward, other_war
     }
 
     allowed_keys = {
-        key for key, member in members.items() if is_statement_allowed(runtime, member, statement, **parameters)
+        key
+        for key, member in members.items()
+        if is_statement_allowed(runtime, member, statement, **parameters)
     }
 
     assert allowed_keys == expected_keys

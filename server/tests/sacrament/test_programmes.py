@@ -181,7 +181,9 @@ def test_participation_counts_a_prayer_apart_from_talks(bishop, sunday, speaker_
     assert [item["activity"] for item in bishop.get("/participation").json()] == ["prayer"]
 
 
-@pytest.mark.parametrize(("kind", "invitation"), [("fast", None), ("noMeeting", None), ("regular", "declined")])
+@pytest.mark.parametrize(
+    ("kind", "invitation"), [("fast", None), ("noMeeting", None), ("regular", "declined")]
+)
 def test_participation_ignores_a_talk_that_was_not_given(bishop, sunday, speaker_id, kind, invitation):
     patch_part(bishop, sunday, "speaker", memberId=speaker_id, invitation=invitation)
     set_kind(bishop, sunday, kind)

@@ -60,7 +60,9 @@ def test_a_withdrawn_calling_fails_the_whole_confirmation(bishop, session, ward,
     assert get_calling(bishop, serving)["status"] == "sustained"
 
 
-@pytest.mark.parametrize(("day_offset", "status"), [(2, MeetingStatus.SCHEDULED), (-2, MeetingStatus.CANCELLED)])
+@pytest.mark.parametrize(
+    ("day_offset", "status"), [(2, MeetingStatus.SCHEDULED), (-2, MeetingStatus.CANCELLED)]
+)
 def test_business_needs_a_meeting_that_was_held(bishop, session, ward, extended, day_offset, status):
     meeting = insert_sunday(session, ward, day_offset, status=status)
     assert get_error(confirm_business(bishop, meeting, sustained=[extended])) == (409, "meeting_not_held")

@@ -5,12 +5,13 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from councilbook.agenda.models import AgendaItem
+from councilbook.agenda.ordering import assign_positions, list_items_with_deleted
 from councilbook.core.database import get_visible_row
 from councilbook.core.errors import ConflictError, InvalidInputError, NotVisibleError
 from councilbook.sacrament.hymns import complete_part_hymn
 from councilbook.sacrament.models import MUSIC_KINDS, Invitation, PartKind, ProgrammePart, SundayKind
-from councilbook.sacrament.programmes import insert_rows, lock_programme
-from councilbook.sacrament.queries import get_assignment, list_part_rows
+from councilbook.sacrament.programmes import lock_programme
+from councilbook.sacrament.queries import PartRow, get_assignment, list_part_rows
 from councilbook.sacrament.schemas import PartCreate, PartPatch
 from councilbook.sacrament.template import PART_DEFAULTS, TEMPLATE, build_part
 
@@ -28,7 +29,9 @@ def create_part(session: Session, meeting_id: UUID, body: PartCreate) -> None:
         raise ConflictError(f"The limit is {MAX_PART_COUNT} parts", code="too_many_parts")
     is_common = (body.kind, None) in TEMPLATE
     item, part = build_part(meeting, body.id, body.kind, None if is_common else programme.kind)
-    insert_rows(rows, [(item, part)], body.kind)
+    items, next_item = list_items_with_deleted(session, meeting_id), _find_next_item(rows, body.kind)
+    items.insert(items.index(next_item) if next_item else len(items), item)
+    assign_positions(items)
     session.add(item)
     session.flush()
     session.add(part)
@@ -51,6 +54,14 @@ def update_part(session: Session, meeting_id: UUID, part_id: UUID, body: PartPat
         complete_part_hymn(session, part)
     if changes.keys() & {"topic", *HYMN_FIELDS}:
         item.title = _build_title(part)
+
+
+def _find_next_item(rows: list[PartRow], kind: PartKind) -> AgendaItem | None:
+    """Returns the first item that every Sunday has and that customarily follows `kind`."""
+    later_kinds = list(PartKind)[list(PartKind).index(kind) + 1 :]
+    return next(
+        (item for item, part in rows if part and not part.sunday_kind and part.kind in later_kinds), None
+    )
 
 
 def _update_assignment(item: AgendaItem, part: ProgrammePart, body: PartPatch) -> None:

@@ -8,8 +8,8 @@ from councilbook.core.errors import ConflictError, NotVisibleError
 from councilbook.meetings.locking import lock_unapproved_meeting
 from councilbook.meetings.models import Meeting, MeetingStatus
 from councilbook.organizations.models import Series, SeriesType
-from councilbook.sacrament.models import PartKind, Programme, SundayKind
-from councilbook.sacrament.queries import PartRow, list_part_rows
+from councilbook.sacrament.models import Programme, SundayKind
+from councilbook.sacrament.queries import list_part_rows
 from councilbook.sacrament.schemas import ProgrammePatch
 from councilbook.sacrament.template import apply_programme_template, set_suspended
 
@@ -42,28 +42,7 @@ def update_programme(session: Session, meeting_id: UUID, body: ProgrammePatch) -
         meeting.status = MeetingStatus.SCHEDULED
     if body.kind != programme.kind:
         programme.kind = body.kind
-        _activate_parts(list_part_rows(session, [meeting_id]), body.kind)
-
-
-def insert_rows(rows: list[PartRow], new_rows: list[PartRow], kind: PartKind) -> None:
-    """Positions `new_rows` before the first part that customarily follows `kind`, or last."""
-    later_kinds = list(PartKind)[list(PartKind).index(kind) + 1 :]
-    index = next(
-        (
-            index
-            for index, (_, part) in enumerate(rows)
-            if part and part.sunday_kind is None and part.kind in later_kinds
-        ),
-        len(rows),
-    )
-    for position, (item, _) in enumerate([*rows[:index], *new_rows, *rows[index:]]):
-        item.position = position
-
-
-def _activate_parts(rows: list[PartRow], kind: SundayKind) -> None:
-    """Suspended parts keep their people and topics, so changing back loses nothing."""
-    for item, part in rows:
-        if part and part.sunday_kind:
-            set_suspended(item, part, part.sunday_kind != kind)
-    activated_rows = [(item, part) for item, part in rows if part and part.sunday_kind == kind]
-    insert_rows([row for row in rows if row not in activated_rows], list(activated_rows), PartKind.SPEAKER)
+        # Suspended parts keep their people, topics and positions, so changing back loses nothing.
+        for item, part in list_part_rows(session, [meeting_id]):
+            if part and part.sunday_kind:
+                set_suspended(item, part, part.sunday_kind != body.kind)
