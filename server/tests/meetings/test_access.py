@@ -19,7 +19,8 @@ INSERT_MEETING = """
     INSERT INTO meetings (id, org_id, series_id, title, starts_at, location, status, recording_enabled)
     VALUES (gen_random_uuid(), :org_id, :series_id, 'T', now(), '', '{status}', false)"""
 INSERT_ITEM = """
-    INSERT INTO agenda_items (id, org_id, meeting_id, position, title, minutes, notes, done, off_record, created_by)
+    INSERT INTO agenda_items
+        (id, org_id, meeting_id, position, title, minutes, notes, done, off_record, created_by)
     VALUES (gen_random_uuid(), :org_id, :meeting_id, 9, 'T', 5, '', false, false, {created_by})"""
 INSERT_ATTENDANCE = """
     INSERT INTO attendance (org_id, meeting_id, member_id, present)
@@ -54,7 +55,8 @@ SERIES_RULES = {
     "UPDATE recurrences SET generated_through = NULL WHERE series_id = :series_id": LEADERS,
     "DELETE FROM recurrences WHERE series_id = :series_id": LEADERS,
     "INSERT INTO recurrences (org_id, series_id, frequency, weekday, weeks_of_month, local_time, starts_on, "
-    "location, recording_enabled) VALUES (:org_id, :bishopric_id, 'weekly', 0, '{}', '09:00', now(), '', false)": LEADERS,
+    "location, recording_enabled) "
+    "VALUES (:org_id, :bishopric_id, 'weekly', 0, '{}', '09:00', now(), '', false)": LEADERS,
     "SELECT FROM standing_items WHERE series_id = :series_id": SERIES,
     "DELETE FROM standing_items WHERE series_id = :series_id": LEADERS,
     "INSERT INTO standing_items (id, org_id, series_id, position, title, minutes, is_closing) "

@@ -1,8 +1,10 @@
 from datetime import datetime, timedelta
 
 import pytest
+from sqlalchemy import select
 
 from councilbook.core.clock import get_current_time
+from councilbook.minutes.models import DraftEntry
 from tests.support.api_user import get_error
 from tests.support.meetings import create_item, create_meeting, get_agenda, post_transition
 
@@ -113,3 +115,16 @@ def test_start_keeps_an_absence_recorded_earlier(bishop, president, meeting_id):
 def test_attendee_from_another_organization_is_rejected(bishop, other_ward, meeting_id):
     url = f"/meetings/{meeting_id}/attendance/{other_ward.members['bishop'].id}"
     assert get_error(bishop.put(url, json={"present": True})) == (422, "invalid_input")
+
+
+def test_end_drafts_a_topic_from_notes(bishop, meeting_id, item_ids, session):
+    bishop.patch(f"/agenda-items/{item_ids['A']}", json={"notes": "Two drivers"})
+    post_transition(bishop, meeting_id, "end")
+    assert "A: Two drivers" in session.scalars(select(DraftEntry.text)).all()
+
+
+def test_notes_that_arrive_after_the_end_are_drafted(bishop, meeting_id, item_ids, session, run_due_jobs):
+    post_transition(bishop, meeting_id, "end")
+    bishop.patch(f"/agenda-items/{item_ids['A']}", json={"notes": "Two drivers"})
+    run_due_jobs()
+    assert "A: Two drivers" in session.scalars(select(DraftEntry.text)).all()

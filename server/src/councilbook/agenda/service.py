@@ -18,10 +18,11 @@ from councilbook.core.clock import get_current_time
 from councilbook.core.database import get_visible_row
 from councilbook.core.errors import ConflictError, ForbiddenError, InvalidInputError
 from councilbook.meetings.locking import lock_unapproved_meeting
+from councilbook.minutes.generation import enqueue_note_drafting
 
 
 def create_item(session: Session, actor: Actor, body: AgendaItemCreate) -> AgendaItem:
-    lock_unapproved_meeting(session, body.meeting_id)
+    _begin_agenda_change(session, body.meeting_id)
     items = list_items_with_deleted(session, body.meeting_id)
     _require_free_slot(items)
     if any(item.id == body.id for item in items):
@@ -70,9 +71,14 @@ def restore_item(session: Session, actor: Actor, item_id: UUID) -> None:
         item.deleted_at = None
 
 
+def _begin_agenda_change(session: Session, meeting_id: UUID) -> None:
+    """Locks the meeting. If it has ended, its draft topics are refreshed once the change commits."""
+    enqueue_note_drafting(session, lock_unapproved_meeting(session, meeting_id))
+
+
 def _lock_editable_item(session: Session, actor: Actor, item_id: UUID) -> AgendaItem:
     item = get_visible_row(session, AgendaItem, item_id)
-    lock_unapproved_meeting(session, item.meeting_id)
+    _begin_agenda_change(session, item.meeting_id)
     session.refresh(item)
     if not actor.is_leader and item.created_by != actor.member_id:
         raise ForbiddenError("The role member may change only the agenda items that it created")

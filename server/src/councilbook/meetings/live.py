@@ -17,6 +17,7 @@ from councilbook.meetings.locking import lock_series_and_meeting, lock_unapprove
 from councilbook.meetings.models import ENDED_STATUSES, Attendance, Meeting, MeetingStatus
 from councilbook.meetings.schemas import CurrentItemChange, MeetingEnd, MeetingStart
 from councilbook.meetings.status import get_ended_status, require_status
+from councilbook.minutes.generation import draft_entries_from_notes
 from councilbook.organizations.models import Member, SeriesMember
 
 # An item that was current for less than this was opened by mistake, and has not started.
@@ -53,6 +54,7 @@ def end_meeting(session: Session, meeting_id: UUID, body: MeetingEnd) -> Meeting
     ended_at = _clamp_event_time(meeting, body.occurred_at)
     _switch_current_item(session, meeting, None, ended_at)
     meeting.status, meeting.ended_at = get_ended_status(session, meeting), ended_at
+    draft_entries_from_notes(session, meeting)
     carry_over_pending_items(session, meeting.series_id)
     return meeting
 
