@@ -69,8 +69,8 @@ def make_confidential_changes(leader, serving):
 
 def hold_and_approve_meeting(leader, meeting):
     now = get_current_time().isoformat()
-    leader.post(f"/meetings/{meeting.id}/start", json={"startedAt": now}).raise_for_status()
-    leader.post(f"/meetings/{meeting.id}/end", json={"endedAt": now}).raise_for_status()
+    leader.post(f"/meetings/{meeting.id}/start", json={"occurredAt": now}).raise_for_status()
+    leader.post(f"/meetings/{meeting.id}/end", json={"occurredAt": now}).raise_for_status()
     leader.post(f"/meetings/{meeting.id}/approve").raise_for_status()
 
 
@@ -123,7 +123,8 @@ def test_a_hidden_calling_answers_like_a_missing_one(bishop, council_member, ser
 
 def test_a_calling_becomes_visible_when_it_is_sustained(bishop, council_member, sunday, serving):
     calling_id = make_confidential_changes(bishop, serving)
-    business = {"releasedCallingIds": [], "sustainedCallingIds": [calling_id]}
+    today = str(get_local_date("America/Denver"))
+    business = {"date": today, "releasedCallingIds": [], "sustainedCallingIds": [calling_id]}
     bishop.post(f"/programmes/{sunday.id}/ward-business", json=business)
     assert council_member.get(f"/callings/{calling_id}").json()["memberName"] == "Ada Quilliam"
 

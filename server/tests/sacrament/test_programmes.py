@@ -87,9 +87,9 @@ def test_a_leader_outside_the_series_sees_no_programmes(president, sunday):
     assert president.get("/programmes").json()["items"] == []
 
 
-def test_the_list_starts_at_the_given_time(bishop, session, ward, sunday):
+def test_the_list_omits_older_meetings(bishop, session, ward, sunday):
     insert_sunday(session, ward, day_offset=-7)
-    items = bishop.get("/programmes", params={"startsAfter": sunday.starts_at.isoformat()}).json()["items"]
+    items = bishop.get("/programmes", params={"pastDayCount": 6}).json()["items"]
     assert [item["meetingId"] for item in items] == [str(sunday.id)]
 
 

@@ -25,6 +25,7 @@ def serving(session, ward):
 
 def confirm_business(user, meeting, *, released=(), sustained=()):
     body = {
+        "date": str(get_local_date("America/Denver", meeting.starts_at)),
         "releasedCallingIds": [str(calling.id) for calling in released],
         "sustainedCallingIds": [str(calling.id) for calling in sustained],
     }

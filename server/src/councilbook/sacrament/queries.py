@@ -2,6 +2,8 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from datetime import timedelta
+from councilbook.core.clock import get_current_time
 from typing import Any
 from uuid import UUID
 
@@ -22,8 +24,8 @@ PartRow = tuple[AgendaItem, ProgrammePart | None]
 
 def list_programmes(session: Session, query: ProgrammeQuery) -> Page[ProgrammeRead]:
     statement = _select_programmes()
-    if query.starts_after is not None:
-        statement = statement.where(Meeting.starts_at >= query.starts_after)
+    if query.past_day_count is not None:
+        statement = statement.where(Meeting.starts_at >= get_current_time() - timedelta(query.past_day_count))
     rows, next_cursor = fetch_page(session, statement, sort_keys=[Meeting.starts_at, Meeting.id], query=query)
     return Page(items=_build_programmes(session, rows), next_cursor=next_cursor)
 
@@ -58,7 +60,7 @@ def get_assignment(item: AgendaItem, part: ProgrammePart) -> tuple[UUID | None, 
     return item.presenter_id, None
 
 
-def _select_programmes() -> Select[Any]:
+def _select_programmes() -> Select[*tuple[Any, ...]]:
     """A meeting has no programme row if its series became a sacrament series later."""
     return (
         select(Meeting, Programme)
@@ -68,7 +70,7 @@ def _select_programmes() -> Select[Any]:
     )
 
 
-def _build_programmes(session: Session, rows: Sequence[Row[Any]]) -> list[ProgrammeRead]:
+def _build_programmes(session: Session, rows: Sequence[Row[*tuple[Any, ...]]]) -> list[ProgrammeRead]:
     parts = defaultdict(list)
     for item, part in list_part_rows(session, [row.Meeting.id for row in rows]):
         parts[item.meeting_id].append(_build_part(item, part))

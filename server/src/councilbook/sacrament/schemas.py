@@ -7,6 +7,7 @@ from pydantic import Field
 from councilbook.core.pagination import PageQuery
 from councilbook.core.schemas import (
     ApiModel,
+    Day,
     Instant,
     LongText,
     PatchModel,
@@ -40,7 +41,7 @@ class ProgrammePatch(PatchModel):
 
 
 class ProgrammeQuery(PageQuery):
-    starts_after: Instant | None = None
+    past_day_count: int | None = Field(default=None, ge=0, le=36_500, description="Omits older meetings.")
 
 
 class PartCreate(ApiModel):
@@ -89,6 +90,7 @@ class ProgrammeRead(ApiModel):
 
 
 class WardBusinessCreate(ApiModel):
+    date: Day = Field(description="When it was announced. A later date of the previous step replaces it.")
     released_calling_ids: list[UUID] = Field(max_length=MAX_BUSINESS_COUNT)
     sustained_calling_ids: list[UUID] = Field(max_length=MAX_BUSINESS_COUNT)
 

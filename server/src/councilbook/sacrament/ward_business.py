@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 
 from councilbook.auth.actor import Actor
 from councilbook.callings.models import Calling, CallingStatus
-from councilbook.callings.steps import get_step_dates, take_step
+from councilbook.callings.steps import get_step_dates, take_step, validate_step_dates
 from councilbook.core.clock import get_local_date
 from councilbook.core.errors import ConflictError, NotVisibleError
 from councilbook.meetings.models import MeetingStatus
@@ -40,7 +40,8 @@ def confirm_ward_business(session: Session, actor: Actor, meeting_id: UUID, body
         status, step_dates = statuses[calling.id], get_step_dates(calling)
         if status in step_dates:
             continue
-        take_step(calling, status, max(min(meeting_date, today), *step_dates.values()))
+        take_step(calling, status, max(body.date, *step_dates.values()))
+        validate_step_dates(calling, today=today)
         if status == CallingStatus.RELEASED:
             calling.released_meeting_id = meeting_id
         else:
