@@ -3,7 +3,6 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import timedelta
-from councilbook.core.clock import get_current_time
 from typing import Any
 from uuid import UUID
 
@@ -11,6 +10,7 @@ from sqlalchemy import Row, Select, select
 from sqlalchemy.orm import Session
 
 from councilbook.agenda.models import AgendaItem
+from councilbook.core.clock import get_current_time
 from councilbook.core.errors import NotVisibleError
 from councilbook.core.pagination import Page, fetch_page
 from councilbook.meetings.models import Meeting, MeetingStatus
