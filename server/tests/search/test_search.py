@@ -93,6 +93,17 @@ def test_unapproved_minutes_and_decisions_are_not_found(session, meeting, bishop
     assert count_results(bishop, "boiler") == 0
 
 
+def test_reopening_hides_the_minutes_and_decisions(admin, approved_meeting):
+    admin.post(f"/meetings/{approved_meeting.id}/reopen").raise_for_status()
+    assert list_snippets(admin, "meetings", "boiler") + list_snippets(admin, "decisions", "boiler") == []
+
+
+def test_second_approval_shows_each_decision_once(admin, approved_meeting):
+    for step in ("reopen", "approve"):
+        admin.post(f"/meetings/{approved_meeting.id}/{step}").raise_for_status()
+    assert list_snippets(admin, "decisions", "boiler") == ["Replace the boiler"]
+
+
 def test_rejected_decision_is_not_found(session, meeting, bishop):
     entry = insert_draft_entry(session, meeting, text="Replace the boiler", review=EntryReview.ACCEPTED)
     entry.review = EntryReview.REJECTED
