@@ -51,7 +51,7 @@ CREATE POLICY select_visible ON action_items FOR SELECT USING (
     )
 );
 CREATE POLICY insert_as_assigner ON action_items FOR INSERT WITH CHECK (
-    assigned_by = (SELECT get_member_id()) AND reassigned_by IS NULL
+    org_id = (SELECT get_org_id()) AND assigned_by = (SELECT get_member_id()) AND reassigned_by IS NULL
     AND (assignee_id = assigned_by OR (SELECT is_leader()))
     AND (meeting_id IS NULL OR EXISTS (SELECT FROM meetings WHERE meetings.id = meeting_id))
     AND (draft_entry_id IS NULL OR (SELECT is_leader()) AND EXISTS (

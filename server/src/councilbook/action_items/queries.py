@@ -1,5 +1,6 @@
 """Reads action items. The policies decide which rows are visible."""
 
+from collections import Counter
 from datetime import date
 from typing import Any
 from uuid import UUID
@@ -13,7 +14,6 @@ from councilbook.action_items.schemas import (
     ActionItemQuery,
     ActionItemRead,
     ActionItemScope,
-    ActionItemStatusCounts,
     ActionItemStatusFilter,
 )
 from councilbook.auth.actor import Actor
@@ -48,26 +48,23 @@ def list_action_items(session: Session, actor: Actor, query: ActionItemQuery) ->
 
 def count_action_items(session: Session, actor: Actor) -> ActionItemCounts:
     scopes = [scope for scope in ActionItemScope if actor.is_leader or scope != ActionItemScope.ALL]
-    conditions = [_build_scope_condition(actor, scope) for scope in scopes]
+    conditions = {scope: _build_scope_condition(actor, scope) for scope in scopes}
     is_overdue = _build_overdue_condition(actor).label("is_overdue")
-    rows = session.execute(
-        select(ActionItem.status, is_overdue, *(func.count().filter(condition) for condition in conditions))
-        .where(or_(*conditions))
+    count_columns = [
+        func.count().filter(condition).label(scope.value) for scope, condition in conditions.items()
+    ]
+    statement = (
+        select(ActionItem.status, is_overdue, *count_columns)
+        .where(or_(*conditions.values()))
         .group_by(ActionItem.status, is_overdue)
-    ).all()
-    counts = {}
-    for column_index, scope in enumerate(scopes, start=2):
-        by_status = {
-            status.value: sum(row[column_index] for row in rows if row.status == status)
-            for status in ActionItemStatus
-        }
-        overdue_count = sum(row[column_index] for row in rows if row.is_overdue)
-        counts[scope] = ActionItemStatusCounts.model_validate(by_status | {"overdue": overdue_count})
-    return ActionItemCounts(
-        mine=counts[ActionItemScope.MINE],
-        assigned_by_me=counts[ActionItemScope.ASSIGNED_BY_ME],
-        all=counts.get(ActionItemScope.ALL),
     )
+    counts: dict[str, Counter[str]] = {scope.value: Counter() for scope in scopes}
+    for row in session.execute(statement).mappings():
+        for scope_name, scope_counts in counts.items():
+            scope_counts[row["status"].value] += row[scope_name]
+            if row["is_overdue"]:
+                scope_counts["overdue"] += row[scope_name]
+    return ActionItemCounts.model_validate(counts)
 
 
 def _select_action_items(actor: Actor) -> Select[Any]:

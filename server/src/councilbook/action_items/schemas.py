@@ -99,7 +99,7 @@ class ActionItemCounts(ApiModel):
 
     mine: ActionItemStatusCounts
     assigned_by_me: ActionItemStatusCounts
-    all: ActionItemStatusCounts | None
+    all: ActionItemStatusCounts | None = None
 
 
 class CommentQuery(PageQuery):
