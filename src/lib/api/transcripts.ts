@@ -51,7 +51,11 @@ export function useSetSpeakerName(): (recordingId: string, name: SpeakerName) =>
   const enqueueMutation = useEnqueueMutation();
   return (recordingId, name) =>
     enqueueMutation(
-      { endpoint: 'PUT /recordings/{recording_id}/speakers', path: { recording_id: recordingId }, body: name },
+      {
+        endpoint: 'PUT /recordings/{recording_id}/speakers',
+        path: { recording_id: recordingId },
+        body: name,
+      },
       { label: i18n.t('archive.speaker.sync'), text: name.guestName ?? undefined },
     );
 }
