@@ -23,6 +23,12 @@ SCHEDULES = {
     "bishopric": (Frequency.WEEKLY, TUESDAY, time(19, 0), "Bishop's office"),
     "reliefSociety": (Frequency.BIWEEKLY, THURSDAY, time(18, 30), "Relief Society room"),
 }
+# Title, minutes, and whether it closes the meeting.
+STANDING_ITEMS = [
+    ("Opening prayer", 2, False),
+    ("Follow up on assignments", 10, False),
+    ("Closing prayer", 2, True),
+]
 # Series key: title, presenter key, minutes and notes of each item of the next meeting.
 AGENDAS = {
     "council": [
@@ -56,9 +62,8 @@ def _add_schedule(session: Session, ward: SampleWard, series_key: str) -> None:
     series, time_zone = ward.series[series_key], ward.organization.time_zone
     frequency, weekday, local_time, location = SCHEDULES[series_key]
     standing_items = [
-        StandingItemFields(id=uuid4(), title="Opening prayer", minutes=2),
-        StandingItemFields(id=uuid4(), title="Follow up on assignments", minutes=10),
-        StandingItemFields(id=uuid4(), title="Closing prayer", minutes=2, is_closing=True),
+        StandingItemFields(id=uuid4(), title=title, presenter_id=None, minutes=minutes, is_closing=is_closing)
+        for title, minutes, is_closing in STANDING_ITEMS
     ]
     replace_standing_items(session, series, standing_items)
     recurrence = Recurrence(

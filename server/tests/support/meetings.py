@@ -54,7 +54,13 @@ def list_meetings(user, **parameters):
 
 
 def build_standing_item(title, **fields):
-    return {"id": str(uuid4()), "title": title} | fields
+    return {
+        "id": str(uuid4()),
+        "title": title,
+        "presenterId": None,
+        "minutes": 5,
+        "isClosing": False,
+    } | fields
 
 
 def put_schedule(user, series, *, recurrence=None, standing_items=()):

@@ -4,7 +4,12 @@ import { i18n } from '../../locales';
 import { useEnqueueMutation, useOfflineState } from '../offline/hooks';
 import { useServices } from '../services/ServicesContext';
 import { useUserSession } from '../session/UserSessionContext';
-import { applyAgendaMutation, buildCreatedAgenda, getLastEventTime, type RestoreMutation } from './agendaMutations';
+import {
+  applyAgendaMutation,
+  buildCreatedAgenda,
+  getLastEventTime,
+  type RestoreMutation,
+} from './agendaMutations';
 import type { Mutation, Schemas } from './endpoints';
 import { useCurrentMember } from './me';
 import type { QueryState } from './queryState';
@@ -19,10 +24,15 @@ export const AGENDA_POLL_INTERVAL_MS = 3_000;
 export const ITEM_MINUTES = { min: 1, max: 120, default: 5 } as const;
 
 /** A meeting with its items, in order, and its attendance. */
-export function useAgenda(meetingId: string, { isPolling = false, isEnabled = true } = {}): QueryState<Agenda> {
+export function useAgenda(
+  meetingId: string,
+  { isPolling = false, isEnabled = true } = {},
+): QueryState<Agenda> {
   const memberId = useCurrentMember().member.id;
   const isCreationPending = useOfflineState(({ queue }) =>
-    queue.pending.some(({ mutation }) => mutation.endpoint === 'POST /meetings' && mutation.body.id === meetingId),
+    queue.pending.some(
+      ({ mutation }) => mutation.endpoint === 'POST /meetings' && mutation.body.id === meetingId,
+    ),
   );
   const schedules = useSchedules({ isEnabled: isCreationPending }).data;
   const applyMutation = useCallback(
@@ -118,7 +128,8 @@ export function useLiveActions(agenda: Agenda): LiveActions {
   const { id, title } = agenda.meeting;
   const path = { meeting_id: id };
   // Events stay in order even if this phone's clock is behind and has not been corrected yet.
-  const getEventTime = () => new Date(Math.max(api.getServerTime(), getLastEventTime(agenda) + 1)).toISOString();
+  const getEventTime = () =>
+    new Date(Math.max(api.getServerTime(), getLastEventTime(agenda) + 1)).toISOString();
 
   return {
     startMeeting() {

@@ -62,7 +62,9 @@ export function buildCreatedAgenda(
   const items = standingItems.flatMap(({ id: standingItemId, isClosing, ...fields }): AgendaItem[] => {
     const id = body.agendaItemIds?.[standingItemId];
     if (!id) return [];
-    return [{ ...buildItem({ ...fields, id, meetingId: body.id }), origin: isClosing ? 'closing' : 'opening' }];
+    return [
+      { ...buildItem({ ...fields, id, meetingId: body.id }), origin: isClosing ? 'closing' : 'opening' },
+    ];
   });
   return { meeting: buildCreatedMeeting(body), items, attendance: [] };
 }
@@ -121,7 +123,9 @@ function applyItemMutation({ meeting, items }: Agenda, mutation: Mutation, membe
       return insertItem(items, index, { ...buildItem(mutation.body), createdBy: memberId });
     }
     case 'PATCH /agenda-items/{item_id}':
-      return findItem(mutation.path.item_id) ? updateItem(items, mutation.path.item_id, mutation.body) : items;
+      return findItem(mutation.path.item_id)
+        ? updateItem(items, mutation.path.item_id, mutation.body)
+        : items;
     case 'POST /agenda-items/{item_id}/move': {
       const { afterItemId } = mutation.body;
       const item = findItem(mutation.path.item_id);
@@ -151,7 +155,11 @@ function applyLiveMutation(agenda: Agenda, mutation: Mutation): Agenda {
     case 'POST /meetings/{meeting_id}/start': {
       if (meeting.status !== 'scheduled') return agenda;
       const { itemId = null, occurredAt } = mutation.body;
-      return switchCurrentItem({ ...agenda, meeting: { ...meeting, startedAt: occurredAt } }, itemId, occurredAt);
+      return switchCurrentItem(
+        { ...agenda, meeting: { ...meeting, startedAt: occurredAt } },
+        itemId,
+        occurredAt,
+      );
     }
     case 'PUT /meetings/{meeting_id}/current-item': {
       const { itemId, finishedItemId, occurredAt } = mutation.body;
@@ -179,7 +187,8 @@ function switchCurrentItem(agenda: Agenda, itemId: string | null, instant: strin
   const { currentItemId, currentItemStartedAt } = agenda.meeting;
   const intervalMs = Math.max(0, Date.parse(instant) - Date.parse(currentItemStartedAt ?? instant));
   const items = agenda.items.map((item) => {
-    if (item.id === itemId) return { ...item, startedAt: item.startedAt ?? instant, endedAt: null, done: false };
+    if (item.id === itemId)
+      return { ...item, startedAt: item.startedAt ?? instant, endedAt: null, done: false };
     if (item.id !== currentItemId) return item;
     return { ...item, endedAt: instant, elapsedSec: item.elapsedSec + Math.round(intervalMs / 1000) };
   });

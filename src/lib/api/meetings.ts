@@ -25,7 +25,10 @@ export function hasEnded({ status }: MeetingSummary): boolean {
 }
 
 /** Shares the agenda's request and cache entry. */
-export function useMeeting(meetingId: string, options?: Parameters<typeof useAgenda>[1]): QueryState<Meeting> {
+export function useMeeting(
+  meetingId: string,
+  options?: Parameters<typeof useAgenda>[1],
+): QueryState<Meeting> {
   const query = useAgenda(meetingId, options);
   return { ...query, data: query.data?.meeting };
 }
@@ -64,7 +67,8 @@ export function useMeetingList(
   const cachedMeetings = list.data ?? (list.isOffline || list.error ? unfilteredList.data : undefined);
   if (!cachedMeetings) return list;
 
-  const candidates = period === 'upcoming' ? cachedMeetings : [...(upcomingList.data ?? []), ...cachedMeetings];
+  const candidates =
+    period === 'upcoming' ? cachedMeetings : [...(upcomingList.data ?? []), ...cachedMeetings];
   const startOfTodayMs = Date.parse(fromZonedTime(today, '00:00', timeZone));
   const direction = period === 'upcoming' ? 1 : -1;
   const data = [...new Map(candidates.map((meeting) => [meeting.id, meeting])).values()]

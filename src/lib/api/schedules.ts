@@ -27,7 +27,10 @@ export function useSchedules({ isEnabled = true } = {}): QueryState<SeriesSchedu
 }
 
 /** A series that `schedules` lacks was created on this phone, and has an empty schedule. */
-export function findSchedule(schedules: readonly SeriesSchedule[] | undefined, seriesId: string): SeriesSchedule {
+export function findSchedule(
+  schedules: readonly SeriesSchedule[] | undefined,
+  seriesId: string,
+): SeriesSchedule {
   const schedule = schedules?.find((candidate) => candidate.seriesId === seriesId);
   return schedule ?? { seriesId, recurrence: null, standingItems: [] };
 }
@@ -37,6 +40,9 @@ export function useSaveSchedule(): (schedule: SeriesSchedule) => void {
   return ({ seriesId, ...body }) =>
     enqueueMutation(
       { endpoint: 'PUT /series-schedules/{series_id}', path: { series_id: seriesId }, body },
-      { label: i18n.t('meetings.sync.schedule'), text: body.standingItems.map(({ title }) => title).join('\n') },
+      {
+        label: i18n.t('meetings.sync.schedule'),
+        text: body.standingItems.map(({ title }) => title).join('\n'),
+      },
     );
 }

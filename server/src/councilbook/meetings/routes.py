@@ -21,7 +21,6 @@ from councilbook.meetings.schemas import (
     MeetingStart,
     MeetingSummary,
     SeriesScheduleRead,
-    SeriesScheduleResult,
     SeriesScheduleUpdate,
 )
 
@@ -85,11 +84,9 @@ def list_series_schedules(context: MemberRequest) -> list[SeriesScheduleRead]:
     return schedules.list_schedules(context.session)
 
 
-@router.put("/series-schedules/{series_id}")
-def replace_series_schedule(
-    series_id: UUID, body: SeriesScheduleUpdate, context: LeaderRequest
-) -> SeriesScheduleResult:
-    return schedules.replace_schedule(context.session, context.actor, series_id, body)
+@router.put("/series-schedules/{series_id}", status_code=HTTPStatus.NO_CONTENT)
+def replace_series_schedule(series_id: UUID, body: SeriesScheduleUpdate, context: LeaderRequest) -> None:
+    schedules.replace_schedule(context.session, context.actor, series_id, body)
 
 
 def _read_changed_meeting(session: Session, meeting: Meeting) -> MeetingRead:

@@ -20,7 +20,6 @@ from councilbook.meetings.recurrence import get_occurrence_start, is_occurrence_
 from councilbook.meetings.schemas import (
     RecurrenceRule,
     SeriesScheduleRead,
-    SeriesScheduleResult,
     SeriesScheduleUpdate,
 )
 from councilbook.organizations.models import Series, SeriesType
@@ -44,9 +43,7 @@ def list_schedules(session: Session) -> list[SeriesScheduleRead]:
     ]
 
 
-def replace_schedule(
-    session: Session, actor: Actor, series_id: UUID, body: SeriesScheduleUpdate
-) -> SeriesScheduleResult:
+def replace_schedule(session: Session, actor: Actor, series_id: UUID, body: SeriesScheduleUpdate) -> None:
     series = get_visible_row(session, Series, series_id)
     if series.type == SeriesType.SACRAMENT and body.standing_items:
         raise InvalidInputError("standingItems must be empty for a sacrament series, which has a template")
@@ -67,13 +64,12 @@ def replace_schedule(
         dropped_meetings = _apply_rule_change(meetings, old_rule, body.recurrence, actor.time_zone)
         session.delete(recurrence)
     mark_meetings_unedited(session, unedited_ids)
-    kept_meeting_count = _remove_occurrences(session, dropped_meetings, unedited_ids)
+    _remove_occurrences(session, dropped_meetings, unedited_ids)
 
     if body.recurrence is not None:
         recurrence = Recurrence(org_id=series.org_id, series_id=series_id, **body.recurrence.model_dump())
         session.add(recurrence)
         generate_occurrences(session, recurrence, actor.time_zone)
-    return SeriesScheduleResult(kept_meeting_count=kept_meeting_count)
 
 
 def _lock_future_meetings(session: Session, series_id: UUID) -> list[Meeting]:
@@ -107,15 +103,12 @@ def _apply_rule_change(
     return dropped_meetings
 
 
-def _remove_occurrences(session: Session, meetings: list[Meeting], unedited_ids: set[UUID]) -> int:
-    """Deletes the unedited meetings, detaches the others from the recurrence, and returns their count."""
-    kept_meeting_count = 0
+def _remove_occurrences(session: Session, meetings: list[Meeting], unedited_ids: set[UUID]) -> None:
+    """Deletes the unedited meetings, and detaches the others from the recurrence."""
     for meeting in meetings:
         has_action_items = select(exists().where(ActionItem.meeting_id == meeting.id))
         if meeting.id in unedited_ids and not session.scalar(has_action_items):
             session.delete(meeting)
         else:
             meeting.occurrence_date = None
-            kept_meeting_count += 1
     session.flush()
-    return kept_meeting_count

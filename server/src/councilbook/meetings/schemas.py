@@ -100,12 +100,12 @@ class RecurrenceRule(ApiModel):
     frequency: Frequency
     weekday: int = Field(ge=0, le=6, description="0 is Sunday.")
     weeks_of_month: list[Literal[1, 2, 3, 4, -1]] = Field(
-        default_factory=list, max_length=5, description="For the frequency monthly. -1 is the last."
+        max_length=5, description="For the frequency monthly. -1 is the last."
     )
     local_time: time = Field(description="In the organization's time zone.")
     starts_on: Day
-    location: ShortText = ""
-    recording_enabled: bool = False
+    location: ShortText
+    recording_enabled: bool
 
     @field_validator("local_time")
     @classmethod
@@ -124,9 +124,9 @@ class RecurrenceRule(ApiModel):
 class StandingItemFields(ApiModel):
     id: UUID
     title: Title
-    presenter_id: UUID | None = None
-    minutes: ItemMinutes = 5
-    is_closing: bool = False
+    presenter_id: UUID | None
+    minutes: ItemMinutes
+    is_closing: bool
 
 
 class SeriesScheduleUpdate(ApiModel):
@@ -145,9 +145,3 @@ class SeriesScheduleRead(ApiModel):
     series_id: UUID
     recurrence: RecurrenceRule | None
     standing_items: list[StandingItemFields]
-
-
-class SeriesScheduleResult(ApiModel):
-    kept_meeting_count: int = Field(
-        description="Meetings that the new recurrence no longer includes, kept because they were edited."
-    )
