@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { useSyncExternalStore } from 'react';
 
 import { version } from '../package.json';
 import { App } from '../src/App';
@@ -9,11 +10,20 @@ import { AUTH_REDIRECT_PATH, createBrowserServices } from './services';
 
 // These overrides let one web export serve tests on any port and at any text size.
 const apiUrl = localStorage.getItem('dev.apiUrl') ?? DEV_API_URL;
-const textScale = Number(localStorage.getItem('dev.textScale')) || 1;
+
+function getTextScale() {
+  return Number(localStorage.getItem('dev.textScale')) || 1;
+}
+
+function subscribeToStorage(listener: () => void) {
+  addEventListener('storage', listener);
+  return () => removeEventListener('storage', listener);
+}
 
 const services = createBrowserServices({ apiUrl, appVersion: version });
 
 function BrowserPreview() {
+  const textScale = useSyncExternalStore(subscribeToStorage, getTextScale);
   return (
     <TextScaleContext value={textScale}>
       <App services={services} />

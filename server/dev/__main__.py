@@ -15,7 +15,7 @@ from councilbook.core.logging import configure_logging
 from councilbook.core.runtime import Runtime
 from councilbook.jobs.models import JobQueue
 from councilbook.worker import create_worker
-from dev.databases import create_database, drop_database
+from dev.databases import create_database, delete_redis_keys, drop_database
 from dev.sample_data.people import SAMPLE_PEOPLE, get_sample_email
 from dev.sample_data.ward import create_sample_ward
 from dev.settings import DevSettings, create_dev_services
@@ -27,8 +27,7 @@ def cli() -> None:
 
 
 @cli.command("prepare-database")
-@click.option("--reset", is_flag=True, help="Drop the database and the stored files first.")
-def prepare_database(reset: bool) -> None:
+def prepare_database() -> None:
     """Creates and migrates the database, and adds the sample ward once."""
     settings = DevSettings()
     try:
@@ -38,9 +37,6 @@ def prepare_database(reset: bool) -> None:
             f"Redis is unreachable. Start it, or set REDIS_URL=redis://HOST:PORT.\n{error}"
         ) from error
     try:
-        if reset:
-            drop_database(settings.database_url)
-            shutil.rmtree(settings.data_directory, ignore_errors=True)
         create_database(settings.database_url)
     except psycopg.Error as error:
         raise click.ClickException(
@@ -54,6 +50,15 @@ def prepare_database(reset: bool) -> None:
     with runtime.owner_sessions.begin() as session:
         if session.scalar(select(Account.id).where(Account.email.in_(sample_emails))) is None:
             create_sample_ward(session, with_records=True)
+
+
+@cli.command("delete-data")
+def delete_data() -> None:
+    """Drops the database, and deletes the stored files and the Redis keys."""
+    settings = DevSettings()
+    drop_database(settings.database_url)
+    delete_redis_keys(settings)
+    shutil.rmtree(settings.data_directory, ignore_errors=True)
 
 
 @cli.command("run-api")

@@ -16,6 +16,7 @@ from councilbook.core.logging import configure_logging
 from councilbook.http.error_handlers import build_error_response
 from councilbook.main import create_app
 from dev.directory_store import DirectoryObjectStore
+from dev.fake_processor import router as fake_processor_router
 from dev.routes import router
 from dev.settings import DevSettings, create_dev_services
 
@@ -29,6 +30,7 @@ def create_dev_app(settings: DevSettings | None = None) -> Starlette:
     configure_logging()
     api = create_app(settings, create_dev_services(settings))
     api.include_router(router)
+    api.include_router(fake_processor_router)
     object_store = DirectoryObjectStore(settings.data_directory / "objects", settings)
     # The browser preview has another origin. A phone needs no CORS.
     cors = Middleware(

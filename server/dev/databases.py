@@ -1,8 +1,11 @@
 """Creates and drops development, test and benchmark databases."""
 
 import psycopg
+import redis
 from psycopg import sql
 from sqlalchemy import make_url
+
+from councilbook.core.settings import Settings
 
 
 def connect_to_server(database_url: str) -> psycopg.Connection[tuple[object, ...]]:
@@ -28,3 +31,9 @@ def drop_database(database_url: str) -> None:
     name = str(make_url(database_url).database)
     with connect_to_server(database_url) as connection:
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(sql.Identifier(name)))
+
+
+def delete_redis_keys(settings: Settings) -> None:
+    with redis.Redis.from_url(settings.redis_url) as client:
+        for key in client.scan_iter(f"{settings.redis_key_prefix}:*", count=1000):
+            client.delete(key)

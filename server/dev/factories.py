@@ -43,8 +43,10 @@ def insert_agenda_item(session: Session, meeting: Meeting, **values: Any) -> Age
 
 
 def insert_recording(session: Session, meeting: Meeting, starter: Member, **values: Any) -> Recording:
+    is_on_phone = values.get("state") in (RecordingState.LOCAL, RecordingState.UPLOADING)
     defaults = {
         "started_at": meeting.starts_at,
+        "uploaded_at": None if is_on_phone else meeting.starts_at,
         "state": RecordingState.READY,
         "capture_state": CaptureState.STOPPED,
     }
@@ -56,6 +58,7 @@ def insert_recording(session: Session, meeting: Meeting, starter: Member, **valu
 
 def insert_transcript(session: Session, recording: Recording, texts: list[str]) -> None:
     """Inserts one five-second segment per text, alternating between two speakers."""
+    recording.has_speech = bool(texts)
     session.add_all(
         TranscriptSegment(
             org_id=recording.org_id,

@@ -24,6 +24,7 @@ class WardRequest(ApiModel):
 
 
 class TestLogin(ApiModel):
+    account_id: UUID
     member_id: UUID | None
     name: str
     email: str
@@ -65,7 +66,7 @@ def create_account(session: OwnerSession, runtime: AppRuntime) -> TestLogin:
     """Creates a signed-in account that has no organization."""
     account = get_or_create_account(session, email=f"{uuid.uuid4().hex[:8]}@example.org")
     token = issue_token(session, runtime.settings, account_id=account.id)
-    return TestLogin(member_id=None, name="", email=account.email, token=token)
+    return TestLogin(account_id=account.id, member_id=None, name="", email=account.email, token=token)
 
 
 @router.post("/wards")
@@ -74,6 +75,7 @@ def create_ward(body: WardRequest, session: OwnerSession, runtime: AppRuntime) -
     ward = create_sample_ward(session, email_tag=uuid.uuid4().hex[:6], with_records=body.with_records)
     people = {
         key: TestLogin(
+            account_id=account.id,
             member_id=ward.members[key].id,
             name=ward.members[key].display_name,
             email=account.email,

@@ -16,11 +16,11 @@ from councilbook.jobs.models import Job
 from councilbook.jobs.runner import build_due_condition, run_job
 from councilbook.main import create_app
 from councilbook.worker import JOB_TYPES
-from dev.databases import connect_to_server, create_database, drop_database
+from dev.databases import connect_to_server, create_database, delete_redis_keys, drop_database
 from dev.sample_data.organization import create_sample_organization
 from dev.settings import DevSettings, create_dev_services
 from tests.support.api_user import ApiUser
-from tests.support.cleanup import delete_all_rows, delete_redis_keys
+from tests.support.cleanup import delete_all_rows
 
 
 @pytest.fixture(scope="session")

@@ -5,6 +5,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import APIRouter, FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.staticfiles import StaticFiles
 
 from councilbook.action_items.routes import router as action_items_router
@@ -59,6 +60,7 @@ def build_api() -> FastAPI:
         app.include_router(router)
     app.mount("/static", StaticFiles(packages=[("councilbook", "static")]))
     register_error_handlers(app)
+    app.add_middleware(GZipMiddleware, minimum_size=8192, compresslevel=1)
     app.add_middleware(RequestMiddleware)
     return app
 

@@ -12,12 +12,14 @@ from councilbook.jobs import tasks as job_tasks
 from councilbook.jobs.runner import JobType, PeriodicTask, publish_due_jobs, run_job, run_periodic_task
 from councilbook.jobs.service import RUN_JOB_TASK
 from councilbook.meetings import tasks as meeting_tasks
+from councilbook.minutes import tasks as minute_tasks
 from councilbook.organizations import tasks as organization_tasks
 from councilbook.recordings import tasks as recording_tasks
 
 JOB_TYPES: list[JobType] = [
     *organization_tasks.JOB_TYPES,
     *recording_tasks.JOB_TYPES,
+    *minute_tasks.JOB_TYPES,
     *action_item_tasks.JOB_TYPES,
 ]
 PERIODIC_TASKS: list[PeriodicTask] = [

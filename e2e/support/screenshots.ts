@@ -1,0 +1,95 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+import { getApiUrl } from './devApi';
+
+const PHONE = { width: 390, height: 844, colorScheme: 'light', textScale: 1 } as const;
+const VARIANTS = {
+  dark: { ...PHONE, colorScheme: 'dark' },
+  narrow: { ...PHONE, width: 320, height: 640 },
+  tablet: { ...PHONE, width: 820, height: 1100 },
+  'large-text': { ...PHONE, textScale: 2 },
+  light: PHONE,
+} as const;
+const LAYOUT_DELAY_MS = 250;
+
+type VariantName = keyof typeof VARIANTS;
+
+async function applyVariant(page: Page, name: VariantName) {
+  const { width, height, colorScheme, textScale } = VARIANTS[name];
+  await page.setViewportSize({ width, height });
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate((scale) => {
+    localStorage.setItem('dev.textScale', String(scale));
+    dispatchEvent(new StorageEvent('storage'));
+  }, textScale);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+}
+
+async function checkAccessibility(page: Page, name: string) {
+  const builder = new AxeBuilder({ page }).setLegacyMode().withTags(['wcag2a', 'wcag2aa']);
+  // react-native-web leaves aria-modal without a role on a modal beneath another one.
+  if ((await page.getByRole('dialog').count()) > 0) builder.include('[role=dialog]');
+  const { violations } = await builder.analyze();
+  const problems = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 300)}`);
+  expect.soft(problems, `axe on ${name}`).toEqual([]);
+}
+
+/**
+ * Writes screenshots/<variant>/<name>.png for each variant, and fails on a serious axe violation.
+ * SCREENSHOT_VARIANTS=light,dark limits the variants.
+ */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  variantNames = Object.keys(VARIANTS) as VariantName[],
+) {
+  const requestedNames = process.env.SCREENSHOT_VARIANTS?.split(',') ?? variantNames;
+  for (const variantName of variantNames.filter((candidate) => requestedNames.includes(candidate))) {
+    await applyVariant(page, variantName);
+    await page.screenshot({ path: `screenshots/${variantName}/${name}.png`, animations: 'disabled' });
+  }
+  await applyVariant(page, 'light');
+  await checkAccessibility(page, name);
+}
+
+/**
+ * Captures the current screen offline with cached content, then loading, failed and (with
+ * `hasNoAccessState`) refused. It reloads the page, so the screen needs a deep link.
+ */
+export async function captureLoadStates(page: Page, name: string, { hasNoAccessState = false } = {}) {
+  const captureState = (state: string) => captureScreen(page, `${name}-${state}`, ['dark', 'light']);
+  const isScreenRequest = (url: URL) => url.origin === getApiUrl() && url.pathname !== '/me';
+
+  async function reloadWithResponse(response: { status: number; error: string } | null) {
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    await page.route(isScreenRequest, (route) => {
+      const headers = { 'Access-Control-Allow-Origin': '*' };
+      if (response) void route.fulfill({ status: response.status, headers, json: { error: response.error } });
+    });
+    await page.reload();
+    await expect(page.getByRole('tab', { name: 'Settings' })).toBeVisible();
+  }
+
+  await page.context().setOffline(true);
+  await captureState('offline');
+  await page.context().setOffline(false);
+
+  await page.addInitScript(() =>
+    Object.keys(localStorage)
+      .filter((key) => key.startsWith('storage.cache.'))
+      .forEach((key) => localStorage.removeItem(key)),
+  );
+  await reloadWithResponse(null);
+  await captureState('loading');
+  await reloadWithResponse({ status: 503, error: 'unavailable' });
+  await captureState('error');
+  if (hasNoAccessState) {
+    await reloadWithResponse({ status: 403, error: 'not_visible' });
+    await captureState('no-access');
+  }
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.reload();
+}
