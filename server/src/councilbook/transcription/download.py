@@ -12,10 +12,10 @@ from pathlib import Path
 
 import moonshine_voice
 
+from councilbook.transcription.conversion.speaker_encoder import convert_speaker_model
+from councilbook.transcription.conversion.tiny_decoder import convert_tiny_decoder
 from councilbook.transcription.errors import ModelDownloadError
-from councilbook.transcription.inference import write_ort_model
 from councilbook.transcription.model_files import RECOGNITION_MODELS, SPEAKER_MODEL, VOICE_ACTIVITY_MODEL
-from councilbook.transcription.speaker_model_conversion import convert_speaker_model
 
 SILERO_REQUIREMENT = "silero-vad==6.3"
 SILERO_SHA256 = "4ac390372ab796e13051684f3f61bb87e2ee49ed947626285f4d55a19e6a3b90"
@@ -57,10 +57,13 @@ def _build_tiny_model(work_directory: Path) -> Path:
     archive_path = _download_archive(command, "*.tgz", MOONSHINE_JS_SHA256, work_directory)
     with tarfile.open(archive_path) as archive:
         archive.extractall(work_directory, filter="data")
+    source_directory = work_directory / "package/dist/model/tiny/quantized"
     output_directory = work_directory / "tiny"
     output_directory.mkdir()
-    for onnx_path in (work_directory / "package/dist/model/tiny/quantized").glob("*.onnx"):
-        write_ort_model(onnx_path.read_bytes(), output_directory / f"{onnx_path.stem}.ort")
+    shutil.copy(source_directory / "encoder_model.onnx", output_directory)
+    merged_decoder = (source_directory / "decoder_model_merged.onnx").read_bytes()
+    for file_name, model in convert_tiny_decoder(merged_decoder).items():
+        (output_directory / file_name).write_bytes(model)
     shutil.copy(moonshine_voice.get_assets_path() / "tiny-en" / "tokenizer.bin", output_directory)
     return output_directory
 
@@ -69,7 +72,10 @@ def _build_medium_model(work_directory: Path) -> Path:
     # The locked moonshine-voice release pins each file's URL, size and CRC32C, and verifies them.
     try:
         output_directory, _ = moonshine_voice.get_model_for_language(
-            "en", moonshine_voice.ModelArch.MEDIUM_STREAMING, cache_root=work_directory
+            "en",
+            moonshine_voice.ModelArch.MEDIUM_STREAMING,
+            cache_root=work_directory,
+            include_word_timestamps=True,
         )
     except (OSError, ValueError, moonshine_voice.MoonshineError) as error:
         raise ModelDownloadError(f"download of model medium failed: {error}") from error

@@ -12,8 +12,8 @@ from councilbook.transcription.types import ModelName
 VOICE_ACTIVITY_MODEL = "silero-vad-6.3.onnx"
 SPEAKER_MODEL = "resemblyzer-0.1.4.onnx"
 RECOGNITION_MODELS: dict[ModelName, str] = {
-    "tiny": "moonshine-tiny-0.1.29",
-    "medium": "moonshine-medium-streaming-0.1.6",
+    "tiny": "moonshine-js-0.1.29-tiny",
+    "medium": "moonshine-voice-0.1.6-medium",
 }
 
 

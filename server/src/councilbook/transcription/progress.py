@@ -16,11 +16,17 @@ Result = TypeVar("Result")
 
 
 class ProgressReporter:
+    """Reports a fraction that never decreases and never falls below `initial_fraction`."""
+
     def __init__(
-        self, on_progress: ProgressCallback | None, get_checkpoint: Callable[[], Checkpoint]
+        self,
+        on_progress: ProgressCallback | None,
+        get_checkpoint: Callable[[], Checkpoint],
+        initial_fraction: float,
     ) -> None:
         self._on_progress = on_progress
         self._get_checkpoint = get_checkpoint
+        self._fraction = initial_fraction
         self._phase_start = 0.0
         self._phase_end = 0.0
         self._last_report_time: float | None = None
@@ -37,8 +43,9 @@ class ProgressReporter:
         last_time = self._last_report_time
         if last_time is not None and time.monotonic() - last_time < REPORT_INTERVAL_SEC:
             return
-        fraction = self._phase_start + (self._phase_end - self._phase_start) * min(phase_fraction, 1.0)
-        self._on_progress(fraction, self._get_checkpoint())
+        fraction = self._phase_start + (self._phase_end - self._phase_start) * phase_fraction
+        self._fraction = max(self._fraction, fraction)
+        self._on_progress(self._fraction, self._get_checkpoint())
         self._last_report_time = time.monotonic()
 
 

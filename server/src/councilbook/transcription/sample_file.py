@@ -36,6 +36,10 @@ class SampleFile:
         return np.frombuffer(data, dtype=np.int16).astype(np.float32) / np.float32(FULL_SCALE)
 
 
+def quantize_samples(samples: FloatArray) -> NDArray[np.int16]:
+    return np.clip(np.rint(samples * FULL_SCALE), -FULL_SCALE, FULL_SCALE - 1).astype(np.int16)
+
+
 def normalize_level(samples: FloatArray, level_dbfs: float) -> FloatArray:
     """Scale `samples` to a root mean square of `level_dbfs`."""
     current_level = float(np.sqrt(np.mean(np.square(samples))))

@@ -10,15 +10,15 @@ from councilbook.transcription.inference import create_session
 from councilbook.transcription.sample_file import FloatArray, SampleFile, normalize_level
 from councilbook.transcription.types import SAMPLE_RATE, Span
 
-WINDOW_SIZE = int(1.6 * SAMPLE_RATE)
-WINDOW_STEP = int(0.8 * SAMPLE_RATE)
+WINDOW_SIZE = int(1.2 * SAMPLE_RATE)
+WINDOW_STEP = int(0.6 * SAMPLE_RATE)
 BATCH_SIZE = 32
 
 # The features that the encoder was trained on.
 FFT_SIZE = 400
 FFT_STEP = 160
 MEL_BAND_COUNT = 40
-INPUT_LEVEL_DBFS = -26
+INPUT_LEVEL_DBFS = -22
 
 
 def split_into_windows(span: Span) -> list[Span]:

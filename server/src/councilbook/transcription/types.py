@@ -41,6 +41,17 @@ class Span:
 
 @dataclass(frozen=True)
 class Turn(Span):
-    """Speech by one speaker that is short enough to recognize in one call."""
+    """Speech by one speaker."""
 
     speaker_index: int
+
+
+# Contiguous turns between two pauses, short enough to recognize in one call.
+Utterance = list[Turn]
+
+
+@dataclass(frozen=True)
+class Word:
+    text: str
+    # Near the middle of the word, relative to the samples that were recognized.
+    time_sec: float

@@ -1,0 +1,1 @@
+"""Conversion of downloaded weights to the ONNX models that the pipeline runs."""
