@@ -38,7 +38,6 @@ module.exports = defineConfig([
   globalIgnores([
     'server/',
     '.data/',
-    '.ci/tools/',
     'playwright-report/',
     'test-results/',
     '**/dist/',

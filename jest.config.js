@@ -17,7 +17,7 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/.data/', '<rootDir>/.ci/'],
+    modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/.data/'],
     testMatch: ['<rootDir>/{src,dev}/**/*.test.{ts,tsx}'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
