@@ -104,6 +104,7 @@ def _add_ended_meeting(
     for item in sample.items:
         item_end = item_start + timedelta(minutes=item.actual_minutes)
         values = {"title": item.title, "notes": item.notes, "minutes": item.planned_minutes, "done": True}
+        values["elapsed_sec"] = item.actual_minutes * 60
         presenter_id = ward.members[item.presenter_key].id
         items.append(
             insert_agenda_item(

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from dev.factories import insert_recording, insert_transcript, mark_meeting_approved
+from dev.factories import insert_draft_entry, insert_recording, insert_transcript, mark_meeting_approved
 from tests.support.api_user import get_error
 
 
@@ -73,3 +73,24 @@ def test_unknown_speaker_label_is_refused(recording, bishop):
     response = name_speaker(bishop, recording, speaker="Speaker 9", guestName="Hale")
 
     assert get_error(response) == (422, "invalid_input")
+
+
+def revalidate_after(change, user, meeting):
+    url = f"/meetings/{meeting.id}/transcripts"
+    etag = user.get(url).headers["ETag"]
+    change()
+    return user.get(url, headers={"If-None-Match": etag}).status_code
+
+
+def test_reviewing_an_entry_does_not_resend_the_transcript(session, meeting, bishop):
+    assert revalidate_after(lambda: insert_draft_entry(session, meeting), bishop, meeting) == 304
+
+
+def test_naming_a_speaker_changes_the_etag(meeting, recording, bishop):
+    assert revalidate_after(lambda: name_speaker(bishop, recording, guestName="Hale"), bishop, meeting) == 200
+
+
+def test_second_transcript_changes_the_etag(session, meeting, bishop):
+    recording = insert_recording(session, meeting, bishop.member)
+
+    assert revalidate_after(lambda: insert_transcript(session, recording, ["Hi."]), bishop, meeting) == 200

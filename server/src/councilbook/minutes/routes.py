@@ -1,7 +1,8 @@
 from http import HTTPStatus
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Header, Response
 
 from councilbook.auth.dependencies import AdminRequest, LeaderRequest, MemberRequest
 from councilbook.minutes import approval, service, transcripts
@@ -52,8 +53,21 @@ def reopen_minutes(meeting_id: UUID, context: AdminRequest) -> None:
     approval.reopen_minutes(context.session, context.actor, meeting_id)
 
 
-@router.get("/meetings/{meeting_id}/transcripts")
-def list_transcripts(meeting_id: UUID, context: MemberRequest) -> list[TranscriptRead]:
+@router.get(
+    "/meetings/{meeting_id}/transcripts",
+    response_model=list[TranscriptRead],
+    responses={HTTPStatus.NOT_MODIFIED: {"description": "The transcripts still match If-None-Match."}},
+)
+def list_transcripts(
+    meeting_id: UUID,
+    context: MemberRequest,
+    response: Response,
+    if_none_match: Annotated[str | None, Header(max_length=100)] = None,
+) -> list[TranscriptRead] | Response:
+    etag = transcripts.compute_transcripts_etag(context.session, meeting_id)
+    if etag == if_none_match:
+        return Response(status_code=HTTPStatus.NOT_MODIFIED, headers={"ETag": etag})
+    response.headers["ETag"] = etag
     return transcripts.list_transcripts(context.session, meeting_id)
 
 

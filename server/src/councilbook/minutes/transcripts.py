@@ -1,9 +1,11 @@
 """Reading a meeting's transcripts, and naming their speakers."""
 
+import hashlib
+from collections.abc import Sequence
 from itertools import groupby
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -15,12 +17,23 @@ from councilbook.minutes.schemas import SegmentRead, SpeakerNameRead, SpeakerNam
 from councilbook.recordings.models import Recording, TranscriptSegment
 
 
+def compute_transcripts_etag(session: Session, meeting_id: UUID) -> str:
+    """Avoids reading the segments' text, which changes only together with their recording's state."""
+    get_visible_row(session, Meeting, meeting_id)
+    recordings = session.execute(
+        select(Recording.id, Recording.state, func.count())
+        .join(TranscriptSegment)
+        .where(Recording.meeting_id == meeting_id)
+        .group_by(Recording.id)
+        .order_by(Recording.id)
+    ).all()
+    names = [SpeakerNameRead.model_validate(name) for name in _list_speaker_names(session, meeting_id)]
+    return f'"{hashlib.sha256(repr((recordings, names)).encode()).hexdigest()}"'
+
+
 def list_transcripts(session: Session, meeting_id: UUID) -> list[TranscriptRead]:
     """Returns one transcript for each recording that has speech, in the order of recording."""
-    get_visible_row(session, Meeting, meeting_id)
-    speaker_names = session.scalars(
-        select(SpeakerName).join(Recording).where(Recording.meeting_id == meeting_id)
-    ).all()
+    speaker_names = _list_speaker_names(session, meeting_id)
     rows = session.execute(
         select(
             TranscriptSegment.recording_id,
@@ -64,3 +77,12 @@ def set_speaker_name(session: Session, recording_id: UUID, body: SpeakerNameUpda
         .values(org_id=recording.org_id, recording_id=recording_id, speaker=body.speaker, **names)
         .on_conflict_do_update(index_elements=["recording_id", "speaker"], set_=names)
     )
+
+
+def _list_speaker_names(session: Session, meeting_id: UUID) -> Sequence[SpeakerName]:
+    return session.scalars(
+        select(SpeakerName)
+        .join(Recording)
+        .where(Recording.meeting_id == meeting_id)
+        .order_by(SpeakerName.recording_id, SpeakerName.speaker)
+    ).all()
