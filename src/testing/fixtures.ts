@@ -13,6 +13,7 @@ export function buildMember(overrides: Partial<Member> = {}): Member {
     role: 'leader',
     active: true,
     hasAccount: true,
+    isAnonymized: false,
     email: null,
     ...overrides,
   };

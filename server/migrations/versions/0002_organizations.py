@@ -1,4 +1,4 @@
-"""Organizations, members and series, and the functions that every policy calls."""
+"""Organizations, members, invites and series, and the functions that every policy calls."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -55,9 +55,27 @@ BEGIN
     );
 END $$;
 
+-- The lock on the organization serializes two admins who demote each other: the second one's check
+-- runs after the first has committed.
+CREATE FUNCTION guard_last_admin() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+    PERFORM FROM organizations WHERE id = OLD.org_id FOR NO KEY UPDATE;
+    IF FOUND AND NOT EXISTS (
+        SELECT FROM members WHERE org_id = OLD.org_id AND role = 'admin' AND active AND auth_user_id IS NOT NULL
+    ) THEN
+        RAISE 'last_admin' USING ERRCODE = 'CB409';
+    END IF;
+    RETURN NULL;
+END $$;
+CREATE TRIGGER guard_last_admin AFTER UPDATE OF role, active, auth_user_id ON members FOR EACH ROW
+    WHEN (OLD.role = 'admin' AND OLD.active AND OLD.auth_user_id IS NOT NULL)
+    EXECUTE FUNCTION guard_last_admin();
+
 ALTER TABLE organizations ENABLE ROW LEVEL SECURITY;
 ALTER TABLE members ENABLE ROW LEVEL SECURITY;
 ALTER TABLE member_emails ENABLE ROW LEVEL SECURITY;
+ALTER TABLE invites ENABLE ROW LEVEL SECURITY;
 ALTER TABLE series ENABLE ROW LEVEL SECURITY;
 ALTER TABLE series_members ENABLE ROW LEVEL SECURITY;
 ALTER TABLE audit_events ENABLE ROW LEVEL SECURITY;
@@ -68,19 +86,24 @@ CREATE POLICY select_own ON organizations FOR SELECT USING (id = (SELECT get_org
 CREATE POLICY update_as_admin ON organizations FOR UPDATE
     USING (id = (SELECT get_org_id()) AND (SELECT is_admin()));
 
-GRANT SELECT, INSERT, UPDATE (display_name, role, active, receives_email) ON members TO councilbook_request;
+GRANT SELECT, INSERT, UPDATE (display_name, roster_name, role, active, receives_email)
+    ON members TO councilbook_request;
 CREATE POLICY select_in_org ON members FOR SELECT USING (org_id = (SELECT get_org_id()));
 CREATE POLICY insert_as_leader ON members FOR INSERT WITH CHECK (
-    org_id = (SELECT get_org_id()) AND (SELECT is_leader()) AND role = 'member' AND auth_user_id IS NULL
+    org_id = (SELECT get_org_id()) AND (SELECT is_leader()) AND role = 'member'
+    AND auth_user_id IS NULL AND former_auth_user_id IS NULL AND NOT is_anonymized
 );
 CREATE POLICY update_as_admin ON members FOR UPDATE
-    USING (org_id = (SELECT get_org_id()) AND (SELECT is_admin()));
+    USING (org_id = (SELECT get_org_id()) AND (SELECT is_admin()) AND NOT is_anonymized);
 CREATE POLICY update_self ON members FOR UPDATE USING (id = (SELECT get_member_id()))
     WITH CHECK (id = (SELECT get_member_id()) AND role = (SELECT get_member_role()) AND active);
 
 GRANT SELECT, INSERT, UPDATE (email), DELETE ON member_emails TO councilbook_request;
 CREATE POLICY select_own ON member_emails FOR SELECT USING (member_id = (SELECT get_member_id()));
 CREATE POLICY manage_as_admin ON member_emails USING (org_id = (SELECT get_org_id()) AND (SELECT is_admin()));
+
+GRANT SELECT, INSERT, UPDATE (email, revoked_at) ON invites TO councilbook_request;
+CREATE POLICY manage_as_admin ON invites USING (org_id = (SELECT get_org_id()) AND (SELECT is_admin()));
 
 GRANT SELECT, INSERT, UPDATE (name, type, recording_allowed), DELETE ON series TO councilbook_request;
 CREATE POLICY select_visible ON series FOR SELECT USING (id = ANY ((SELECT get_visible_series_ids())::uuid[]));
@@ -99,6 +122,9 @@ CREATE POLICY insert_as_leader ON audit_events FOR INSERT
 
 GRANT SELECT, INSERT ON idempotency_keys TO councilbook_request;
 CREATE POLICY manage_own ON idempotency_keys USING (member_id = (SELECT get_member_id()));
+
+-- Migration 0001 precedes get_member_id(), which also excludes a deactivated member.
+ALTER POLICY insert_in_request ON jobs WITH CHECK ((SELECT get_member_id()) IS NOT NULL);
 """
 
 
@@ -131,7 +157,9 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("auth_user_id", sa.Uuid(), nullable=True),
+        sa.Column("former_auth_user_id", sa.Uuid(), nullable=True),
         sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("roster_name", sa.Text(), nullable=True),
         sa.Column(
             "role",
             sa.Enum(
@@ -141,8 +169,15 @@ def upgrade() -> None:
         ),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("receives_email", sa.Boolean(), nullable=False),
+        sa.Column("is_anonymized", sa.Boolean(), server_default="false", nullable=False),
         sa.ForeignKeyConstraint(
             ["auth_user_id"], ["accounts.id"], name=op.f("members_auth_user_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["former_auth_user_id"],
+            ["accounts.id"],
+            name=op.f("members_former_auth_user_id_fkey"),
+            ondelete="SET NULL",
         ),
         sa.ForeignKeyConstraint(
             ["org_id"], ["organizations.id"], name=op.f("members_org_id_fkey"), ondelete="CASCADE"
@@ -151,6 +186,51 @@ def upgrade() -> None:
         sa.UniqueConstraint("auth_user_id", name=op.f("members_auth_user_id_key")),
         sa.UniqueConstraint("org_id", "id", name=op.f("members_org_id_id_key")),
     )
+    op.create_index(op.f("members_former_auth_user_id_idx"), "members", ["former_auth_user_id"], unique=False)
+    op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.CHAR(length=6), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "admin", "leader", "member", name="role", native_enum=False, create_constraint=True, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_by", sa.Uuid(), nullable=True),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["org_id", "created_by"],
+            ["members.org_id", "members.id"],
+            name=op.f("invites_org_id_created_by_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "member_id"],
+            ["members.org_id", "members.id"],
+            name=op.f("invites_org_id_member_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "used_by"],
+            ["members.org_id", "members.id"],
+            name=op.f("invites_org_id_used_by_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("invites_org_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("invites_pkey")),
+        sa.UniqueConstraint("code", name=op.f("invites_code_key")),
+        sa.UniqueConstraint("org_id", "id", name=op.f("invites_org_id_id_key")),
+    )
+
     op.create_table(
         "member_emails",
         sa.Column("member_id", sa.Uuid(), nullable=False),

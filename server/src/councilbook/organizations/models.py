@@ -1,8 +1,9 @@
+from datetime import datetime
 from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CHAR, CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from councilbook.core.models import Base, CreatedAt, OrgId, PrimaryKey, build_org_foreign_key
@@ -50,10 +51,17 @@ class Member(Base):
     auth_user_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("accounts.id", ondelete="SET NULL"), unique=True
     )
+    # The account of a deactivated member who joined elsewhere. Deleting it anonymizes this row too.
+    former_auth_user_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("accounts.id", ondelete="SET NULL"), index=True
+    )
     display_name: Mapped[str]
+    # The name in the last imported roster, by which the next import recognizes a renamed member.
+    roster_name: Mapped[str | None]
     role: Mapped[Role] = mapped_column(default=Role.MEMBER)
     active: Mapped[bool] = mapped_column(default=True)
     receives_email: Mapped[bool] = mapped_column(default=True)
+    is_anonymized: Mapped[bool] = mapped_column(default=False, server_default="false")
 
 
 class MemberEmail(Base):
@@ -65,6 +73,29 @@ class MemberEmail(Base):
     member_id: Mapped[UUID] = mapped_column(primary_key=True)
     org_id: Mapped[OrgId]
     email: Mapped[str]
+
+
+class Invite(Base):
+    __tablename__ = "invites"
+    __table_args__ = (
+        UniqueConstraint("org_id", "id"),
+        build_org_foreign_key("member_id", "members"),
+        build_org_foreign_key("created_by", "members"),
+        build_org_foreign_key("used_by", "members"),
+    )
+
+    id: Mapped[PrimaryKey]
+    org_id: Mapped[OrgId]
+    code: Mapped[str] = mapped_column(CHAR(6), unique=True)
+    role: Mapped[Role]
+    # The member without an account whom redemption links to the account.
+    member_id: Mapped[UUID | None]
+    # The last recipient of the code. Redemption and revocation clear it.
+    email: Mapped[str | None]
+    created_by: Mapped[UUID]
+    expires_at: Mapped[datetime]
+    used_by: Mapped[UUID | None]
+    revoked_at: Mapped[datetime | None]
 
 
 class Series(Base):

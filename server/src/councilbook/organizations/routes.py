@@ -1,25 +1,44 @@
 from http import HTTPStatus
+from typing import Annotated, Any
+from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query, Response
 
-from councilbook.auth.dependencies import AdminRequest, CurrentAccount, LeaderRequest, MemberRequest
+from councilbook.auth.dependencies import AdminRequest, CurrentAccount, MemberRequest
+from councilbook.core.pagination import Page, PageQuery
 from councilbook.http.dependencies import OwnerSession
-from councilbook.organizations import accounts, members, series
+from councilbook.organizations import account_deletion, accounts, audit, export, members, settings
+from councilbook.organizations.invite_routes import router as invite_router
+from councilbook.organizations.member_routes import router as member_router
 from councilbook.organizations.schemas import (
-    MemberCreate,
-    MemberRead,
+    MePatch,
     MeRead,
     OrganizationCreate,
-    SeriesCreate,
-    SeriesRead,
+    OrganizationPatch,
+    OrganizationRead,
 )
+from councilbook.organizations.series_routes import router as series_router
 
 router = APIRouter(tags=["organizations"])
+router.include_router(member_router)
+router.include_router(series_router)
+router.include_router(invite_router)
 
 
 @router.get("/me")
 def get_me(account: CurrentAccount, session: OwnerSession) -> MeRead:
     return accounts.get_me(session, account)
+
+
+@router.patch("/me", status_code=HTTPStatus.NO_CONTENT)
+def update_me(body: MePatch, context: MemberRequest) -> None:
+    members.update_own_member(context.session, context.actor, body)
+
+
+@router.delete("/me", status_code=HTTPStatus.NO_CONTENT)
+def delete_me(account: CurrentAccount, session: OwnerSession) -> None:
+    """Deletes the account. An organization's only user deletes the organization with it."""
+    account_deletion.delete_account(session, account)
 
 
 @router.post("/orgs", status_code=HTTPStatus.CREATED)
@@ -28,21 +47,20 @@ def create_organization(body: OrganizationCreate, account: CurrentAccount, sessi
     return accounts.get_me(session, account)
 
 
-@router.get("/members")
-def list_members(context: MemberRequest) -> list[MemberRead]:
-    return members.list_members(context.session)
+@router.patch("/orgs/{org_id}")
+def update_organization(org_id: UUID, body: OrganizationPatch, context: AdminRequest) -> OrganizationRead:
+    return settings.update_organization(context.session, context.actor, org_id, body)
 
 
-@router.post("/members", status_code=HTTPStatus.CREATED)
-def create_member(body: MemberCreate, context: LeaderRequest) -> MemberRead:
-    return members.create_member(context.session, context.actor, body)
+@router.post("/orgs/{org_id}/export", response_model=dict[str, Any])
+def export_records(org_id: UUID, context: AdminRequest) -> Response:
+    """Returns one array per table, without audio, invite codes or account ids. The export is logged."""
+    document = export.export_records(context.session, context.actor, org_id)
+    return Response(document, media_type="application/json")
 
 
-@router.get("/series")
-def list_series(context: MemberRequest) -> list[SeriesRead]:
-    return series.list_series(context.session)
-
-
-@router.post("/series", status_code=HTTPStatus.CREATED)
-def create_series(body: SeriesCreate, context: AdminRequest) -> SeriesRead:
-    return series.create_series(context.session, context.actor, body)
+@router.get("/audit-events")
+def list_audit_events(
+    query: Annotated[PageQuery, Query()], context: AdminRequest
+) -> Page[audit.AuditEventRead]:
+    return audit.list_audit_events(context.session, query)
