@@ -8,7 +8,8 @@ from typing import TypeVar
 
 from councilbook.transcription.types import Checkpoint, ProgressCallback
 
-REPORT_INTERVAL_SEC = 1.0
+MIN_REPORT_INTERVAL_SEC = 1.0
+POLL_INTERVAL_SEC = 1.0
 MAX_PENDING_TASKS = 64
 
 Item = TypeVar("Item")
@@ -37,11 +38,11 @@ class ProgressReporter:
         self._phase_end = end_fraction
 
     def report_progress(self, phase_fraction: float) -> None:
-        """Invoke the callback, unless it returned less than `REPORT_INTERVAL_SEC` ago."""
+        """Invoke the callback, unless it returned less than `MIN_REPORT_INTERVAL_SEC` ago."""
         if self._on_progress is None:
             return
         last_time = self._last_report_time
-        if last_time is not None and time.monotonic() - last_time < REPORT_INTERVAL_SEC:
+        if last_time is not None and time.monotonic() - last_time < MIN_REPORT_INTERVAL_SEC:
             return
         fraction = self._phase_start + (self._phase_end - self._phase_start) * phase_fraction
         self._fraction = max(self._fraction, fraction)
@@ -59,6 +60,6 @@ def map_with_progress(
             pending.append(executor.submit(function, item))
         future = pending.popleft()
         reporter.report_progress(index / len(items))
-        while not wait([future], timeout=REPORT_INTERVAL_SEC).done:
+        while not wait([future], timeout=POLL_INTERVAL_SEC).done:
             reporter.report_progress(index / len(items))
         yield future.result()

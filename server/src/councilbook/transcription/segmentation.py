@@ -18,13 +18,19 @@ MAX_PAUSE_SIZE = int(0.8 * SAMPLE_RATE)
 MAX_UTTERANCE_SIZE = 16 * SAMPLE_RATE
 PADDING_SIZE = int(0.25 * SAMPLE_RATE)
 CUT_SMOOTHING_FRAMES = 7
+# A note's onset or a knock can pass as speech for a moment, and the recognizer would invent words for it.
+CERTAIN_SPEECH_PROBABILITY = 0.8
+MIN_CERTAIN_FRAME_COUNT = 8
 
 
 def build_utterances(
     audio: SampleFile, probabilities: FloatArray, windows: Sequence[Span], speaker_indices: Sequence[int]
 ) -> list[Utterance]:
     """Return chronological, disjoint utterances, at most `MAX_UTTERANCE_SIZE` long before padding."""
-    spans = [part for span in _join_windows(windows) for part in _split_long_span(audio, probabilities, span)]
+    spans = [span for span in _join_windows(windows) if _is_certain_speech(probabilities, span)]
+    if not spans:
+        return []
+    spans = [part for span in spans for part in _split_long_span(audio, probabilities, span)]
     changes = [0]
     speakers = [speaker_indices[0]]
     for (before, after), speaker_index in zip(pairwise(windows), speaker_indices[1:], strict=True):
@@ -40,6 +46,11 @@ def _join_windows(windows: Sequence[Span]) -> list[Span]:
         is_continuation = spans and window.start - spans[-1].end <= MAX_PAUSE_SIZE
         spans.append(Span(spans.pop().start, window.end) if is_continuation else window)
     return spans
+
+
+def _is_certain_speech(probabilities: FloatArray, span: Span) -> bool:
+    span_probabilities = probabilities[span.start // FRAME_SIZE : span.end // FRAME_SIZE]
+    return bool(np.sum(span_probabilities >= CERTAIN_SPEECH_PROBABILITY) >= MIN_CERTAIN_FRAME_COUNT)
 
 
 def _split_long_span(audio: SampleFile, probabilities: FloatArray, span: Span) -> list[Span]:

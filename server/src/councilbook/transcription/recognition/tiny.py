@@ -23,7 +23,7 @@ WORD_START = "\N{LOWER ONE EIGHTH BLOCK}".encode()
 MAX_TOKENS_PER_SEC = 6.5
 EXTRA_TOKEN_COUNT = 3
 MIN_SAMPLE_COUNT = SAMPLE_RATE // 10  # The encoder's convolutions reject a shorter input.
-MIN_SCORE = -9.0
+MIN_SCORE = -1.3  # A lower mean log-probability marks a guess at a cough, laughter or music.
 
 
 class TinyRecognizer:
