@@ -1,4 +1,5 @@
 import type { RouteDefinition } from '../../navigation/types';
+import { AgendaScreen } from './AgendaScreen';
 
 declare module '../../navigation/types' {
   interface RouteParams {
@@ -6,4 +7,6 @@ declare module '../../navigation/types' {
   }
 }
 
-export const agendaRoutes: RouteDefinition[] = [];
+export const agendaRoutes: RouteDefinition[] = [
+  { name: 'Agenda', component: AgendaScreen, titleKey: 'agenda.title', path: 'meetings/:meetingId/agenda' },
+];

@@ -1,0 +1,150 @@
+import { type ComponentRef, type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
+
+import { Button, Card, EmptyState, QueryPlaceholder, Screen, Section, StaleNotice } from '../../components';
+import { type Agenda, type AgendaItem, useAgenda } from '../../lib/api/agenda';
+import { useCurrentMember } from '../../lib/api/me';
+import { isPlanned } from '../../lib/api/meetings';
+import type { QueryState } from '../../lib/api/queryState';
+import { useMeetingSeries } from '../meetings/useMeetingSeries';
+import { AgendaItemList } from './AgendaItemList';
+import { AgendaItemSheet } from './AgendaItemSheet';
+import { AgendaMenu } from './AgendaMenu';
+import { Attendance } from './Attendance';
+import { EndMeetingSheet } from './EndMeetingSheet';
+import { ItemDetailsSheet } from './ItemDetailsSheet';
+import { LivePanel } from './LivePanel';
+import { type Mark, MarkButtons, MarkList, useMarks } from './Marks';
+import { MarkSheet } from './MarkSheet';
+import { PlanningFooter } from './PlanningFooter';
+import { StatusNotice } from './StatusNotice';
+import { SummaryCard } from './SummaryCard';
+import { useItemControls } from './useItemControls';
+
+type OpenSheet =
+  | { type: 'item'; item?: AgendaItem; isNotesOnly?: boolean }
+  | { type: 'details'; item: AgendaItem }
+  | { type: 'mark'; mark: Mark }
+  | { type: 'end' };
+
+export function AgendaContent({ meetingId }: { meetingId: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useAgenda(meetingId, { isPolling: true });
+  if (query.data) return <LoadedAgenda agenda={query.data} query={query} />;
+  return (
+    <Screen>
+      <QueryPlaceholder query={query} noAccessMessage={t('agenda.noAccess')} />
+    </Screen>
+  );
+}
+
+function LoadedAgenda({ agenda, query }: { agenda: Agenda; query: QueryState<Agenda> }) {
+  const { t } = useTranslation();
+  const { isLeader } = useCurrentMember();
+  const { meeting, items } = agenda;
+  const series = useMeetingSeries(meeting);
+  const controls = useItemControls(agenda);
+  const marks = useMarks(meeting);
+  const scrollRef = useAnimatedRef<ComponentRef<typeof ScrollView>>();
+  // Sheets open from here, so that a polled change of status or item never unmounts one.
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const isLive = meeting.status === 'live';
+  const currentMarks = marks.filter(({ agendaItemId }) => agendaItemId === meeting.currentItemId);
+  const earlierMarks = marks.filter((mark) => !currentMarks.includes(mark));
+
+  const closeSheet = () => setSheet(null);
+  const openNewItem = () => setSheet({ type: 'item' });
+  const openEndSheet = () => setSheet({ type: 'end' });
+  const openMark = (mark: Mark) => setSheet({ type: 'mark', mark });
+
+  useEffect(() => {
+    if (isLive) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isLive, scrollRef]);
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      onRefresh={query.refetch}
+      footer={isPlanned(meeting) && <PlanningFooter agenda={agenda} onAddItem={openNewItem} />}
+    >
+      <StaleNotice query={query} />
+      <StatusNotice meeting={meeting} />
+      {isLive ? (
+        <>
+          <LivePanel
+            agenda={agenda}
+            controls={controls}
+            onEditNotes={(item) => setSheet({ type: 'item', item, isNotesOnly: true })}
+            onEnd={openEndSheet}
+          />
+          <MarkButtons agenda={agenda} />
+          <MarkList agenda={agenda} marks={currentMarks} onOpenMark={openMark} />
+        </>
+      ) : (
+        <SummaryCard agenda={agenda} />
+      )}
+      <Section
+        title={t('agenda.title')}
+        action={isLive ? { label: t('agenda.addItem'), icon: 'add', onPress: openNewItem } : undefined}
+      >
+        {items.length > 0 ? (
+          <AgendaItemList
+            agenda={agenda}
+            controls={controls}
+            scrollRef={scrollRef}
+            onOpenItem={(item) => setSheet({ type: controls.canEdit(item) ? 'item' : 'details', item })}
+          />
+        ) : (
+          <Card>
+            <EmptyState
+              icon="list-outline"
+              title={t('agenda.empty.title')}
+              message={controls.canAdd ? t('agenda.empty.message') : undefined}
+            />
+          </Card>
+        )}
+      </Section>
+      {isLive && earlierMarks.length > 0 && (
+        <Section title={t('agenda.marks.earlier')}>
+          <MarkList agenda={agenda} marks={earlierMarks} onOpenMark={openMark} />
+        </Section>
+      )}
+      {meeting.startedAt && <Attendance agenda={agenda} />}
+      {isLive && isLeader && (
+        <Button
+          label={t('agenda.end')}
+          icon="stop-circle-outline"
+          variant="secondary"
+          onPress={openEndSheet}
+        />
+      )}
+
+      <AgendaMenu agenda={agenda} onEnd={openEndSheet} />
+      {sheet?.type === 'item' && (
+        <AgendaItemSheet
+          agenda={agenda}
+          item={sheet.item}
+          isNotesOnly={sheet.isNotesOnly}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.type === 'details' && (
+        <ItemDetailsSheet
+          item={sheet.item}
+          reason={t(
+            meeting.status === 'approved' || meeting.status === 'cancelled'
+              ? `agenda.notice.${meeting.status}`
+              : 'agenda.item.readOnly',
+          )}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.type === 'mark' && (
+        <MarkSheet mark={sheet.mark} seriesMemberIds={series?.memberIds} onClose={closeSheet} />
+      )}
+      {sheet?.type === 'end' && <EndMeetingSheet agenda={agenda} onClose={closeSheet} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import { useAgenda } from '../../lib/api/agenda';
+import { useDraftEntries } from '../../lib/api/draftEntries';
+import type { MeetingSummary } from '../../lib/api/meetings';
+
+const PREFETCHED_MEETING_COUNT = 4;
+const MAX_PREFETCHED_MEETING_COUNT = 10;
+
+/** Returns the next few of `meetings`, and the next one of each other series. */
+export function selectPrefetchedMeetings(meetings: MeetingSummary[]): MeetingSummary[] {
+  return meetings
+    .filter(
+      (meeting, index) =>
+        index < PREFETCHED_MEETING_COUNT ||
+        meetings.find(({ seriesId }) => seriesId === meeting.seriesId) === meeting,
+    )
+    .slice(0, MAX_PREFETCHED_MEETING_COUNT);
+}
+
+/** Keeps what a meeting needs in the cache, so that it can be run offline without having been opened. */
+export function MeetingPrefetcher({ meeting }: { meeting: MeetingSummary }): null {
+  useAgenda(meeting.id);
+  useDraftEntries(meeting.id);
+  return null;
+}
