@@ -1,9 +1,18 @@
 import type { RouteDefinition } from '../../navigation/types';
+import { HymnListScreen } from './HymnListScreen';
+import { PlannerScreen } from './PlannerScreen';
+import { ProgrammeScreen } from './ProgrammeScreen';
 
 declare module '../../navigation/types' {
   interface RouteParams {
     SacramentPlanner: undefined;
+    Programme: { meetingId: string };
+    HymnList: undefined;
   }
 }
 
-export const sacramentRoutes: RouteDefinition[] = [];
+export const sacramentRoutes: RouteDefinition[] = [
+  { name: 'SacramentPlanner', component: PlannerScreen, titleKey: 'sacrament.planner.title', path: 'planner' },
+  { name: 'Programme', component: ProgrammeScreen, titleKey: 'sacrament.programme.title', path: 'programmes/:meetingId' },
+  { name: 'HymnList', component: HymnListScreen, titleKey: 'sacrament.hymns.title', path: 'hymns' },
+];
