@@ -54,17 +54,24 @@ export function applyCallingMutation(callings: Calling[], mutation: Mutation): C
 
   switch (mutation.endpoint) {
     case 'POST /callings':
-      return callings.some(({ id }) => id === mutation.body.id) ? callings : [...callings, buildCalling(mutation.body)];
+      return callings.some(({ id }) => id === mutation.body.id)
+        ? callings
+        : [...callings, buildCalling(mutation.body)];
     case 'PATCH /callings/{calling_id}':
       return updateCalling(mutation.path.calling_id, (calling) => ({ ...calling, ...mutation.body }));
     case 'DELETE /callings/{calling_id}':
       return callings.filter(({ id }) => id !== mutation.path.calling_id);
     case 'POST /callings/{calling_id}/steps':
-      return updateCalling(mutation.path.calling_id, (calling) => takeStep(calling, mutation.body.status, mutation.body.date));
+      return updateCalling(mutation.path.calling_id, (calling) =>
+        takeStep(calling, mutation.body.status, mutation.body.date),
+      );
     case 'DELETE /callings/{calling_id}/steps/{status}':
       return updateCalling(mutation.path.calling_id, (calling) => undoStep(calling, mutation.path.status));
     case 'PUT /callings/{calling_id}/planned-release':
-      return updateCalling(mutation.path.calling_id, (calling) => ({ ...calling, plannedReleaseDate: mutation.body.releaseDate }));
+      return updateCalling(mutation.path.calling_id, (calling) => ({
+        ...calling,
+        plannedReleaseDate: mutation.body.releaseDate,
+      }));
     case 'DELETE /callings/{calling_id}/planned-release':
       return updateCalling(mutation.path.calling_id, (calling) => ({ ...calling, plannedReleaseDate: null }));
     case 'POST /programmes/{meeting_id}/ward-business':

@@ -63,16 +63,34 @@ export function useCallingActions(): CallingActions {
       return id;
     },
     updateCalling: (calling, body) =>
-      enqueueChange({ ...calling, ...body }, { endpoint: 'PATCH /callings/{calling_id}', path: getPath(calling), body }),
-    deleteCalling: (calling) => enqueueChange(calling, { endpoint: 'DELETE /callings/{calling_id}', path: getPath(calling) }),
+      enqueueChange(
+        { ...calling, ...body },
+        { endpoint: 'PATCH /callings/{calling_id}', path: getPath(calling), body },
+      ),
+    deleteCalling: (calling) =>
+      enqueueChange(calling, { endpoint: 'DELETE /callings/{calling_id}', path: getPath(calling) }),
     takeStep: (calling, status, date) =>
-      enqueueChange(calling, { endpoint: 'POST /callings/{calling_id}/steps', path: getPath(calling), body: { status, date } }),
+      enqueueChange(calling, {
+        endpoint: 'POST /callings/{calling_id}/steps',
+        path: getPath(calling),
+        body: { status, date },
+      }),
     undoStep: (calling, status) =>
-      enqueueChange(calling, { endpoint: 'DELETE /callings/{calling_id}/steps/{status}', path: { ...getPath(calling), status } }),
+      enqueueChange(calling, {
+        endpoint: 'DELETE /callings/{calling_id}/steps/{status}',
+        path: { ...getPath(calling), status },
+      }),
     planRelease: (calling, releaseDate) =>
-      enqueueChange(calling, { endpoint: 'PUT /callings/{calling_id}/planned-release', path: getPath(calling), body: { releaseDate } }),
+      enqueueChange(calling, {
+        endpoint: 'PUT /callings/{calling_id}/planned-release',
+        path: getPath(calling),
+        body: { releaseDate },
+      }),
     cancelRelease: (calling) =>
-      enqueueChange(calling, { endpoint: 'DELETE /callings/{calling_id}/planned-release', path: getPath(calling) }),
+      enqueueChange(calling, {
+        endpoint: 'DELETE /callings/{calling_id}/planned-release',
+        path: getPath(calling),
+      }),
     setPositionNeeded: ({ unit, position }, isNeeded) =>
       enqueueChange({ position }, { endpoint: 'PUT /positions', body: { unit, position, isNeeded } }),
   };

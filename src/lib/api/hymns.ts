@@ -14,7 +14,10 @@ function applyHymnMutation(hymns: Hymn[], mutation: Mutation): Hymn[] {
   switch (mutation.endpoint) {
     case 'POST /hymns':
       if (hymns.some(({ id }) => id === mutation.body.id)) return hymns;
-      return [...hymns, { number: null, isSacramentHymn: false, lastDate: null, nextDate: null, ...mutation.body }];
+      return [
+        ...hymns,
+        { number: null, isSacramentHymn: false, lastDate: null, nextDate: null, ...mutation.body },
+      ];
     case 'PATCH /hymns/{hymn_id}':
       return hymns.map((hymn) => (hymn.id === mutation.path.hymn_id ? { ...hymn, ...mutation.body } : hymn));
     case 'DELETE /hymns/{hymn_id}':
@@ -41,11 +44,15 @@ interface HymnActions {
 export function useHymnActions(): HymnActions {
   const { ids } = useServices();
   const enqueueMutation = useEnqueueMutation();
-  const enqueueChange = (text: string, mutation: Mutation) => enqueueMutation(mutation, { label: i18n.t('sacrament.sync.hymns'), text });
+  const enqueueChange = (text: string, mutation: Mutation) =>
+    enqueueMutation(mutation, { label: i18n.t('sacrament.sync.hymns'), text });
 
   return {
-    createHymn: (fields) => enqueueChange(fields.title, { endpoint: 'POST /hymns', body: { id: ids.createUuid(), ...fields } }),
-    updateHymn: (hymn_id, body) => enqueueChange(body.title, { endpoint: 'PATCH /hymns/{hymn_id}', path: { hymn_id }, body }),
-    deleteHymn: ({ id, title }) => enqueueChange(title, { endpoint: 'DELETE /hymns/{hymn_id}', path: { hymn_id: id } }),
+    createHymn: (fields) =>
+      enqueueChange(fields.title, { endpoint: 'POST /hymns', body: { id: ids.createUuid(), ...fields } }),
+    updateHymn: (hymn_id, body) =>
+      enqueueChange(body.title, { endpoint: 'PATCH /hymns/{hymn_id}', path: { hymn_id }, body }),
+    deleteHymn: ({ id, title }) =>
+      enqueueChange(title, { endpoint: 'DELETE /hymns/{hymn_id}', path: { hymn_id: id } }),
   };
 }

@@ -25,12 +25,17 @@ function buildCreatedProgramme(body: Schemas['ProgrammeCreate']): Programme {
 function insertPart(programme: Programme, part: Part, index: number): Programme {
   const { parts } = programme;
   if (parts.some(({ id }) => id === part.id)) return programme;
-  return { ...programme, parts: index < 0 ? [...parts, part] : [...parts.slice(0, index), part, ...parts.slice(index)] };
+  return {
+    ...programme,
+    parts: index < 0 ? [...parts, part] : [...parts.slice(0, index), part, ...parts.slice(index)],
+  };
 }
 
 function addPart(programme: Programme, id: string, kind: PartKind): Programme {
   const laterKinds = PART_KINDS.slice(PART_KINDS.indexOf(kind) + 1);
-  const index = programme.parts.findIndex((part) => part.kind && !part.sundayKind && laterKinds.includes(part.kind));
+  const index = programme.parts.findIndex(
+    (part) => part.kind && !part.sundayKind && laterKinds.includes(part.kind),
+  );
   const sundayKind = PART_RULES[kind].isKindSpecific ? programme.kind : null;
   return insertPart(programme, { ...EMPTY_PART, id, kind, sundayKind }, index);
 }
@@ -59,7 +64,8 @@ function updateProgramme(programme: Programme, changes: Schemas['ProgrammePatch'
 
 /** Parts are agenda items, so the agenda's and the meeting's edits apply too. */
 export function applyProgrammeMutation(programme: Programme, mutation: Mutation): Programme {
-  if (mutation.path && 'meeting_id' in mutation.path && mutation.path.meeting_id !== programme.meetingId) return programme;
+  if (mutation.path && 'meeting_id' in mutation.path && mutation.path.meeting_id !== programme.meetingId)
+    return programme;
 
   switch (mutation.endpoint) {
     case 'PATCH /programmes/{meeting_id}':
@@ -70,11 +76,16 @@ export function applyProgrammeMutation(programme: Programme, mutation: Mutation)
       return updatePart(programme, mutation.path.part_id, mutation.body);
     case 'POST /agenda-items': {
       const { meetingId, presenterId = null, ...fields } = mutation.body;
-      return meetingId === programme.meetingId ? insertPart(programme, { ...EMPTY_PART, ...fields, memberId: presenterId }, -1) : programme;
+      return meetingId === programme.meetingId
+        ? insertPart(programme, { ...EMPTY_PART, ...fields, memberId: presenterId }, -1)
+        : programme;
     }
     case 'PATCH /agenda-items/{item_id}': {
       const { presenterId, ...changes } = mutation.body;
-      return updatePart(programme, mutation.path.item_id, { ...changes, ...(presenterId !== undefined && { memberId: presenterId }) });
+      return updatePart(programme, mutation.path.item_id, {
+        ...changes,
+        ...(presenterId !== undefined && { memberId: presenterId }),
+      });
     }
     case 'DELETE /agenda-items/{item_id}':
       return updatePart(programme, mutation.path.item_id, { isDeleted: true });
@@ -94,7 +105,8 @@ export function applyProgrammeMutation(programme: Programme, mutation: Mutation)
 }
 
 export function applyProgrammeListMutation(programmes: Programme[], mutation: Mutation): Programme[] {
-  if (mutation.endpoint !== 'POST /programmes') return programmes.map((programme) => applyProgrammeMutation(programme, mutation));
+  if (mutation.endpoint !== 'POST /programmes')
+    return programmes.map((programme) => applyProgrammeMutation(programme, mutation));
   const isListed = programmes.some(({ meetingId }) => meetingId === mutation.body.meetingId);
   return isListed ? programmes : [...programmes, buildCreatedProgramme(mutation.body)];
 }

@@ -73,14 +73,21 @@ export function useProgrammeActions(): ProgrammeActions {
     updateProgramme: (meeting_id, body) =>
       enqueueChange({ endpoint: 'PATCH /programmes/{meeting_id}', path: { meeting_id }, body }, body.theme),
     addPart: (meeting_id, kind) =>
-      enqueueChange({ endpoint: 'POST /programmes/{meeting_id}/parts', path: { meeting_id }, body: { id: ids.createUuid(), kind } }),
+      enqueueChange({
+        endpoint: 'POST /programmes/{meeting_id}/parts',
+        path: { meeting_id },
+        body: { id: ids.createUuid(), kind },
+      }),
     updatePart: (meeting_id, part_id, body) =>
       enqueueChange(
         { endpoint: 'PATCH /programmes/{meeting_id}/parts/{part_id}', path: { meeting_id, part_id }, body },
-        body.hymnTitle, body.topic, body.notes,
+        body.hymnTitle,
+        body.topic,
+        body.notes,
       ),
     confirmBusiness(meeting_id, items, date) {
-      const listIds = (action: BusinessItem['action']) => items.filter((item) => item.action === action).map(({ calling }) => calling.id);
+      const listIds = (action: BusinessItem['action']) =>
+        items.filter((item) => item.action === action).map(({ calling }) => calling.id);
       const body = { date, releasedCallingIds: listIds('release'), sustainedCallingIds: listIds('sustain') };
       enqueueMutation(
         { endpoint: 'POST /programmes/{meeting_id}/ward-business', path: { meeting_id }, body },

@@ -21,7 +21,10 @@ export function getPersonKey({ memberId, memberName }: Pick<Calling, 'memberId' 
 }
 
 /** Groups `items` by key, in order of first appearance. Hermes lacks `Map.groupBy`. */
-export function groupByKey<Item>(items: readonly Item[], getKey: (item: Item) => string): Map<string, [Item, ...Item[]]> {
+export function groupByKey<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Map<string, [Item, ...Item[]]> {
   const groups = new Map<string, [Item, ...Item[]]>();
   for (const item of items) {
     const group = groups.get(getKey(item));
@@ -43,8 +46,16 @@ export function buildRoster(callings: readonly Calling[], positions: readonly Po
 
   return [...groupByKey([...positions, ...ownPositions], getPositionKey)].map(([key, [setting]]) => {
     const related = callingsByPosition.get(key) ?? [];
-    const holders = related.filter(isCurrent).sort((first, second) => first.memberName.localeCompare(second.memberName));
+    const holders = related
+      .filter(isCurrent)
+      .sort((first, second) => first.memberName.localeCompare(second.memberName));
     const isNeeded = setting.isNeeded ?? related.some((calling) => calling.sustainedAt !== null);
-    return { ...setting, holders, candidates: related.filter(isInProgress), isNeeded, isVacant: isNeeded && holders.length === 0 };
+    return {
+      ...setting,
+      holders,
+      candidates: related.filter(isInProgress),
+      isNeeded,
+      isVacant: isNeeded && holders.length === 0,
+    };
   });
 }

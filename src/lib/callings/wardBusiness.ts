@@ -12,16 +12,31 @@ export interface BusinessItem {
  * Returns a meeting's releases, then its sustainings. It is derived for each viewer from the
  * callings that the server lets them see, and is never stored with the meeting.
  */
-export function listWardBusiness(callings: readonly Calling[], meetingId: string, meetingDate: string): BusinessItem[] {
+export function listWardBusiness(
+  callings: readonly Calling[],
+  meetingId: string,
+  meetingDate: string,
+): BusinessItem[] {
   const isDue = (date: string | null) => date !== null && date <= meetingDate;
   const sorted = [...callings].sort(
     (first, second) => first.unit.localeCompare(second.unit) || first.position.localeCompare(second.position),
   );
   const releases = sorted
-    .filter((calling) => calling.releasedMeetingId === meetingId || (isCurrent(calling) && isDue(calling.plannedReleaseDate)))
+    .filter(
+      (calling) =>
+        calling.releasedMeetingId === meetingId || (isCurrent(calling) && isDue(calling.plannedReleaseDate)),
+    )
     .map((calling): BusinessItem => ({ action: 'release', calling, isAnnounced: !isCurrent(calling) }));
   const sustainings = sorted
-    .filter((calling) => calling.sustainedMeetingId === meetingId || (calling.status === 'extended' && isDue(calling.extendedAt)))
-    .map((calling): BusinessItem => ({ action: 'sustain', calling, isAnnounced: calling.status !== 'extended' }));
+    .filter(
+      (calling) =>
+        calling.sustainedMeetingId === meetingId ||
+        (calling.status === 'extended' && isDue(calling.extendedAt)),
+    )
+    .map((calling): BusinessItem => ({
+      action: 'sustain',
+      calling,
+      isAnnounced: calling.status !== 'extended',
+    }));
   return [...releases, ...sustainings];
 }

@@ -10,14 +10,21 @@ export interface PlannerDay {
 }
 
 /** Returns the next `weekCount` Sundays from `today`, and any meeting on another day among them. */
-export function listPlannerDays(programmes: readonly Programme[], today: string, weekCount: number, timeZone: string): PlannerDay[] {
+export function listPlannerDays(
+  programmes: readonly Programme[],
+  today: string,
+  weekCount: number,
+  timeZone: string,
+): PlannerDay[] {
   const firstSunday = addDays(today, (7 - dayjs.utc(today).day()) % 7);
   const sundays = Array.from({ length: weekCount }, (_, index) => addDays(firstSunday, 7 * index));
   const endDate = addDays(firstSunday, 7 * (weekCount - 1));
   const plannedDays = programmes
     .map((programme) => ({ date: getProgrammeDate(programme, timeZone), programme }))
     .filter(({ date }) => date >= today && date <= endDate);
-  const unplannedDays = sundays.filter((sunday) => !plannedDays.some(({ date }) => date === sunday)).map((date) => ({ date }));
+  const unplannedDays = sundays
+    .filter((sunday) => !plannedDays.some(({ date }) => date === sunday))
+    .map((date) => ({ date }));
   return [...plannedDays, ...unplannedDays].sort((first, second) => first.date.localeCompare(second.date));
 }
 

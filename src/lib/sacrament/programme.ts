@@ -87,7 +87,9 @@ export function listGaps(programme: Programme): Gap[] {
   const parts = listActiveParts(programme);
   const openParts = parts.filter(isPartOpen);
   const countOpen = (kind: PartKind) => openParts.filter((part) => part.kind === kind).length;
-  const unconfirmed = parts.filter((part) => part.kind === 'speaker' && !isPartOpen(part) && part.invitation !== 'confirmed');
+  const unconfirmed = parts.filter(
+    (part) => part.kind === 'speaker' && !isPartOpen(part) && part.invitation !== 'confirmed',
+  );
   const gaps: Gap[] = [
     { type: 'speaker', count: countOpen('speaker') },
     { type: 'unconfirmed', count: unconfirmed.length },
@@ -97,4 +99,18 @@ export function listGaps(programme: Programme): Gap[] {
     { type: 'presiding', count: countOpen('presiding') },
   ];
   return gaps.filter(({ count }) => count > 0);
+}
+
+/** Speakers and music can repeat. Any other part can be added again after it was removed. */
+export function listAddableKinds(programme: Programme): PartKind[] {
+  const presentKinds = listActiveParts(programme).map(({ kind }) => kind);
+  const expectedKinds = PART_KINDS.filter(
+    (kind) =>
+      !PART_RULES[kind].isKindSpecific ||
+      (kind === 'testimonies' && programme.kind === 'fast') ||
+      (kind === 'specialProgramme' && programme.kind === 'special'),
+  );
+  const repeatableKinds: PartKind[] =
+    programme.kind === 'fast' ? ['intermediateMusic'] : ['speaker', 'intermediateMusic'];
+  return [...repeatableKinds, ...expectedKinds.filter((kind) => !presentKinds.includes(kind))];
 }

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, ListRow, RowGroup, Section, useSnackbar } from '../../components';
 import { useCallingActions } from '../../lib/api/callings';
-import { type Calling, getLatestDate, isCurrent, isInProgress, listTakenSteps } from '../../lib/callings/steps';
+import {
+  type Calling,
+  getLatestDate,
+  isCurrent,
+  isInProgress,
+  listTakenSteps,
+} from '../../lib/callings/steps';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { PlanReleaseDialog, type StepStatus } from './StepDialog';
 
@@ -24,7 +30,9 @@ export function CallingControls({ calling, onStep }: CallingControlsProps): Reac
 
   function undoStep() {
     actions.undoStep(calling, status);
-    showUndo(t('callings.detail.stepUndone', { status: statusName }), () => actions.takeStep(calling, status, getLatestDate(calling)));
+    showUndo(t('callings.detail.stepUndone', { status: statusName }), () =>
+      actions.takeStep(calling, status, getLatestDate(calling)),
+    );
   }
 
   function cancelRelease(releaseDate: string) {
@@ -39,7 +47,13 @@ export function CallingControls({ calling, onStep }: CallingControlsProps): Reac
   }
 
   const renderStepRow = (step: StepStatus, icon: 'exit-outline' | 'hand-left-outline' | 'close-outline') => (
-    <ListRow icon={icon} tint="neutral" title={t(`callings.step.${step}.action`)} hasChevron={false} onPress={() => onStep(step)} />
+    <ListRow
+      icon={icon}
+      tint="neutral"
+      title={t(`callings.step.${step}.action`)}
+      hasChevron={false}
+      onPress={() => onStep(step)}
+    />
   );
 
   return (
@@ -55,15 +69,32 @@ export function CallingControls({ calling, onStep }: CallingControlsProps): Reac
           />
         )}
         {isCurrent(calling) && plannedReleaseDate && (
-          <ListRow icon="close-outline" tint="neutral" title={t('callings.release.cancel')} hasChevron={false} onPress={() => cancelRelease(plannedReleaseDate)} />
+          <ListRow
+            icon="close-outline"
+            tint="neutral"
+            title={t('callings.release.cancel')}
+            hasChevron={false}
+            onPress={() => cancelRelease(plannedReleaseDate)}
+          />
         )}
         {isCurrent(calling) && renderStepRow('released', 'exit-outline')}
         {isInProgress(calling) && renderStepRow('declined', 'hand-left-outline')}
         {isInProgress(calling) && renderStepRow('withdrawn', 'close-outline')}
         {listTakenSteps(calling).length > 1 && (
-          <ListRow icon="arrow-undo-outline" tint="neutral" title={t('callings.detail.undoStep', { status: statusName })} hasChevron={false} onPress={undoStep} />
+          <ListRow
+            icon="arrow-undo-outline"
+            tint="neutral"
+            title={t('callings.detail.undoStep', { status: statusName })}
+            hasChevron={false}
+            onPress={undoStep}
+          />
         )}
-        <ListRow icon="trash-outline" isDestructive title={t('callings.detail.delete')} onPress={() => setDialog('delete')} />
+        <ListRow
+          icon="trash-outline"
+          isDestructive
+          title={t('callings.detail.delete')}
+          onPress={() => setDialog('delete')}
+        />
       </RowGroup>
       {dialog === 'plan' && <PlanReleaseDialog calling={calling} onClose={() => setDialog(null)} />}
       {dialog === 'delete' && (

@@ -2,12 +2,31 @@ import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button, Card, HeaderButton, ListRow, Notice, QueryPlaceholder, RowGroup, Screen, Section, StaleNotice, type Step, StepTracker, Text,
+  Button,
+  Card,
+  HeaderButton,
+  ListRow,
+  Notice,
+  QueryPlaceholder,
+  RowGroup,
+  Screen,
+  Section,
+  StaleNotice,
+  type Step,
+  StepTracker,
+  Text,
 } from '../../components';
 import { useCalling, useCallings } from '../../lib/api/callings';
 import { useCurrentMember } from '../../lib/api/me';
 import { getPositionKey } from '../../lib/callings/roster';
-import { type Calling, getNextStatus, isCurrent, isInProgress, listTakenSteps, MAIN_STATUSES } from '../../lib/callings/steps';
+import {
+  type Calling,
+  getNextStatus,
+  isCurrent,
+  isInProgress,
+  listTakenSteps,
+  MAIN_STATUSES,
+} from '../../lib/callings/steps';
 import { formatDate, getToday } from '../../lib/dates';
 import { i18n } from '../../locales';
 import type { ScreenProps } from '../../navigation/types';
@@ -25,7 +44,10 @@ function buildSteps(calling: Calling): Step[] {
       detail: formatDate(date, 'date'),
       status: 'complete',
     })),
-    ...remainingStatuses.map((status): Step => ({ label: i18n.t(`callings.status.${status}`), status: 'upcoming' })),
+    ...remainingStatuses.map((status): Step => ({
+      label: i18n.t(`callings.status.${status}`),
+      status: 'upcoming',
+    })),
   ];
 }
 
@@ -41,26 +63,48 @@ export function CallingDetailScreen({ navigation, route }: ScreenProps<'CallingD
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      headerRight: () => isEditable && <HeaderButton label={t('common.edit')} onPress={() => navigation.navigate('CallingEditor', { callingId })} />,
+      headerRight: () =>
+        isEditable && (
+          <HeaderButton
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('CallingEditor', { callingId })}
+          />
+        ),
     });
   }, [navigation, isEditable, callingId, t]);
 
-  if (!calling) return <Screen><QueryPlaceholder query={query} /></Screen>;
+  if (!calling)
+    return (
+      <Screen>
+        <QueryPlaceholder query={query} />
+      </Screen>
+    );
 
   const { unit, position, memberName, plannedReleaseDate } = calling;
   const nextStatus = getNextStatus(calling);
-  const holders = callings.filter((other) => isCurrent(other) && getPositionKey(other) === getPositionKey(calling));
+  const holders = callings.filter(
+    (other) => isCurrent(other) && getPositionKey(other) === getPositionKey(calling),
+  );
 
   return (
     <Screen
       onRefresh={query.refetch}
-      footer={isLeader && nextStatus && <Button label={t(`callings.step.${nextStatus}.action`)} onPress={() => setStep(nextStatus)} />}
+      footer={
+        isLeader &&
+        nextStatus && (
+          <Button label={t(`callings.step.${nextStatus}.action`)} onPress={() => setStep(nextStatus)} />
+        )
+      }
     >
       <StaleNotice query={query} />
       <Card>
         <Text variant="sectionLabel">{unit}</Text>
-        <Text role="heading" variant="heading">{memberName}</Text>
-        <Text variant="bodyStrong" color="textSecondary">{position}</Text>
+        <Text role="heading" variant="heading">
+          {memberName}
+        </Text>
+        <Text variant="bodyStrong" color="textSecondary">
+          {position}
+        </Text>
         <StatusPill calling={calling} />
         {calling.sustainedAt && <Text variant="secondary">{formatPeriod(calling, getToday(timeZone))}</Text>}
       </Card>
@@ -69,7 +113,9 @@ export function CallingDetailScreen({ navigation, route }: ScreenProps<'CallingD
           tint="neutral"
           icon="lock-closed-outline"
           title={t('callings.detail.confidentialTitle')}
-          message={t(calling.status === 'extended' ? 'callings.detail.inWardBusiness' : 'callings.detail.confidential')}
+          message={t(
+            calling.status === 'extended' ? 'callings.detail.inWardBusiness' : 'callings.detail.confidential',
+          )}
         />
       )}
       {isCurrent(calling) && plannedReleaseDate && (
@@ -81,18 +127,35 @@ export function CallingDetailScreen({ navigation, route }: ScreenProps<'CallingD
         />
       )}
       <Section title={t('callings.detail.steps')}>
-        <Card><StepTracker steps={buildSteps(calling)} /></Card>
+        <Card>
+          <StepTracker steps={buildSteps(calling)} />
+        </Card>
       </Section>
       {isInProgress(calling) && holders.length > 0 && (
         <Section title={t('callings.position.current')}>
-          <RowGroup>{holders.map((holder) => <CallingRow key={holder.id} calling={holder} historyOf="position" />)}</RowGroup>
+          <RowGroup>
+            {holders.map((holder) => (
+              <CallingRow key={holder.id} calling={holder} historyOf="position" />
+            ))}
+          </RowGroup>
         </Section>
       )}
       {isLeader && <CallingControls calling={calling} onStep={setStep} />}
       <Section title={t('callings.list.tabs.history')}>
         <RowGroup>
-          <ListRow icon="person-outline" tint="person" title={memberName} subtitle={t('callings.detail.personHistory')} onPress={() => navigation.push('CallingPerson', { callingId })} />
-          <ListRow icon="ribbon-outline" title={position} subtitle={t('callings.detail.positionHistory')} onPress={() => navigation.push('CallingPosition', { unit, position })} />
+          <ListRow
+            icon="person-outline"
+            tint="person"
+            title={memberName}
+            subtitle={t('callings.detail.personHistory')}
+            onPress={() => navigation.push('CallingPerson', { callingId })}
+          />
+          <ListRow
+            icon="ribbon-outline"
+            title={position}
+            subtitle={t('callings.detail.positionHistory')}
+            onPress={() => navigation.push('CallingPosition', { unit, position })}
+          />
         </RowGroup>
       </Section>
       {step && <StepDialog calling={calling} status={step} onClose={() => setStep(null)} />}

@@ -1,10 +1,26 @@
 import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, DateField, EmptyState, FormGroup, Notice, QueryPlaceholder, Screen, SegmentedControl, useDiscardGuard } from '../../components';
+import {
+  Button,
+  DateField,
+  EmptyState,
+  FormGroup,
+  Notice,
+  QueryPlaceholder,
+  Screen,
+  SegmentedControl,
+  useDiscardGuard,
+} from '../../components';
 import { useCalling, useCallingActions } from '../../lib/api/callings';
 import { useCurrentMember } from '../../lib/api/me';
-import { type Calling, type CallingStatus, findInvalidStep, listTakenSteps, type StepDateField } from '../../lib/callings/steps';
+import {
+  type Calling,
+  type CallingStatus,
+  findInvalidStep,
+  listTakenSteps,
+  type StepDateField,
+} from '../../lib/callings/steps';
 import { getToday } from '../../lib/dates';
 import { useServices } from '../../lib/services/ServicesContext';
 import type { ScreenProps } from '../../navigation/types';
@@ -31,10 +47,21 @@ function CallingForm({ calling, navigation, route }: ScreenProps<'CallingEditor'
   const { discardDialog, allowLeaving } = useDiscardGuard(hasChanges);
 
   const { unit = '', position = '' } = calling ?? route.params ?? {};
-  const names = { unit, position, memberId: calling?.memberId ?? null, memberName: calling?.memberName ?? '', ...nameChanges };
+  const names = {
+    unit,
+    position,
+    memberId: calling?.memberId ?? null,
+    memberName: calling?.memberName ?? '',
+    ...nameChanges,
+  };
   const statuses = calling ? listTakenSteps(calling).map(({ status }) => status) : STAGE_STATUSES[stage];
-  const allDates: Partial<Record<StepDateField, string | null>> = { ...(calling ?? { proposedAt: today, sustainedAt: today }), ...dateChanges };
-  const dates: StepDates = Object.fromEntries(statuses.map((status) => [`${status}At`, allDates[`${status}At`] ?? undefined]));
+  const allDates: Partial<Record<StepDateField, string | null>> = {
+    ...(calling ?? { proposedAt: today, sustainedAt: today }),
+    ...dateChanges,
+  };
+  const dates: StepDates = Object.fromEntries(
+    statuses.map((status) => [`${status}At`, allDates[`${status}At`] ?? undefined]),
+  );
   const invalidStep = findInvalidStep(listTakenSteps(dates), today);
 
   function saveCalling() {
@@ -57,12 +84,23 @@ function CallingForm({ calling, navigation, route }: ScreenProps<'CallingEditor'
           <SegmentedControl
             value={stage}
             onChange={setStage}
-            options={(['proposal', 'serving'] as const).map((value) => ({ value, label: t(`callings.editor.${value}.label`) }))}
+            options={(['proposal', 'serving'] as const).map((value) => ({
+              value,
+              label: t(`callings.editor.${value}.label`),
+            }))}
           />
-          <Notice tint="neutral" icon={stage === 'proposal' ? 'lock-closed-outline' : 'eye-outline'} message={t(`callings.editor.${stage}.hint`)} />
+          <Notice
+            tint="neutral"
+            icon={stage === 'proposal' ? 'lock-closed-outline' : 'eye-outline'}
+            message={t(`callings.editor.${stage}.hint`)}
+          />
         </>
       )}
-      <CallingFields values={names} showsErrors={showsErrors} onChange={(changes) => setNameChanges({ ...nameChanges, ...changes })} />
+      <CallingFields
+        values={names}
+        showsErrors={showsErrors}
+        onChange={(changes) => setNameChanges({ ...nameChanges, ...changes })}
+      />
       <FormGroup title={t('callings.editor.dates')}>
         {statuses.map((status, index) => (
           <DateField
@@ -92,8 +130,17 @@ export function CallingEditorScreen({ navigation, route }: ScreenProps<'CallingE
   }, [navigation, callingId, t]);
 
   if (!isLeader) {
-    return <Screen><EmptyState icon="lock-closed-outline" tint="neutral" title={t('callings.editor.leadersOnly')} /></Screen>;
+    return (
+      <Screen>
+        <EmptyState icon="lock-closed-outline" tint="neutral" title={t('callings.editor.leadersOnly')} />
+      </Screen>
+    );
   }
-  if (callingId && !query.data) return <Screen><QueryPlaceholder query={query} /></Screen>;
+  if (callingId && !query.data)
+    return (
+      <Screen>
+        <QueryPlaceholder query={query} />
+      </Screen>
+    );
   return <CallingForm calling={query.data} navigation={navigation} route={route} />;
 }

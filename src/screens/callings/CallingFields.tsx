@@ -25,11 +25,16 @@ export function CallingFields({ values, showsErrors, onChange }: CallingFieldsPr
   const currentCallings = groupByKey(callings.filter(isCurrent), getPersonKey);
   const limitText = (text: string) => text.slice(0, MAX_LENGTH.name);
 
-  const positions = groupByKey([...roster, { ...values, holders: [] }].filter(({ position }) => position), getPositionKey);
+  const positions = groupByKey(
+    [...roster, { ...values, holders: [] }].filter(({ position }) => position),
+    getPositionKey,
+  );
   const units = new Set([...roster, values].map(({ unit }) => unit).filter(Boolean));
   const people = groupByKey(
     [
-      ...members.filter(({ active }) => active).map(({ id, displayName }) => ({ memberId: id, memberName: displayName })),
+      ...members
+        .filter(({ active }) => active)
+        .map(({ id, displayName }) => ({ memberId: id, memberName: displayName })),
       ...callings.filter(({ memberId }) => !memberId),
       values,
     ]
@@ -87,7 +92,11 @@ export function CallingFields({ values, showsErrors, onChange }: CallingFieldsPr
         options={[...people].map(([value, [{ memberName }]]) => ({
           value,
           label: memberName,
-          subtitle: currentCallings.get(value)?.map(({ position }) => position).join(', ') ?? t('callings.editor.noCalling'),
+          subtitle:
+            currentCallings
+              .get(value)
+              ?.map(({ position }) => position)
+              .join(', ') ?? t('callings.editor.noCalling'),
         }))}
         onChange={selectPerson}
         onCreate={(name) => onChange({ memberId: null, memberName: limitText(name) })}

@@ -2,7 +2,18 @@ import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Chip, ChipRow, EmptyState, FloatingButton, HeaderButton, ListScreen, Notice, QueryPlaceholder, Screen, SearchField, SegmentedControl, StaleNotice,
+  Chip,
+  ChipRow,
+  EmptyState,
+  FloatingButton,
+  HeaderButton,
+  ListScreen,
+  Notice,
+  QueryPlaceholder,
+  Screen,
+  SearchField,
+  SegmentedControl,
+  StaleNotice,
 } from '../../components';
 import { useCallings, useRoster } from '../../lib/api/callings';
 import { useCurrentMember } from '../../lib/api/me';
@@ -10,7 +21,13 @@ import { useSeriesList } from '../../lib/api/series';
 import { isCurrent } from '../../lib/callings/steps';
 import type { ScreenProps } from '../../navigation/types';
 import { CallingListItem } from './CallingListItem';
-import { buildCurrentSections, buildListItems, buildPersonSections, buildPositionSections, buildProgressSections } from './listSections';
+import {
+  buildCurrentSections,
+  buildListItems,
+  buildPersonSections,
+  buildPositionSections,
+  buildProgressSections,
+} from './listSections';
 
 type Tab = 'current' | 'progress' | 'history';
 
@@ -29,13 +46,22 @@ export function CallingListScreen({ navigation }: ScreenProps<'CallingList'>): R
     navigation.setOptions({
       headerRight: () =>
         hasPlanner && (
-          <HeaderButton label={t('sacrament.planner.title')} icon="calendar-outline" onPress={() => navigation.navigate('SacramentPlanner')} />
+          <HeaderButton
+            label={t('sacrament.planner.title')}
+            icon="calendar-outline"
+            onPress={() => navigation.navigate('SacramentPlanner')}
+          />
         ),
     });
   }, [navigation, hasPlanner, t]);
 
   const callings = query.data;
-  if (!callings) return <Screen><QueryPlaceholder query={query} /></Screen>;
+  if (!callings)
+    return (
+      <Screen>
+        <QueryPlaceholder query={query} />
+      </Screen>
+    );
 
   const openEditor = () => navigation.navigate('CallingEditor');
   if (callings.length === 0) {
@@ -56,11 +82,18 @@ export function CallingListScreen({ navigation }: ScreenProps<'CallingList'>): R
   const sections = {
     current: () => buildCurrentSections(roster),
     progress: () => progressSections,
-    history: () => (grouping === 'person' ? buildPersonSections(callings) : buildPositionSections(callings, roster)),
+    history: () =>
+      grouping === 'person' ? buildPersonSections(callings) : buildPositionSections(callings, roster),
   }[tab]();
   const progressCount = progressSections.flatMap(({ rows }) => rows).length;
   const tabs: Tab[] = isLeader ? ['current', 'progress', 'history'] : ['current', 'history'];
-  const emptyKey = searchText ? 'noMatches' : tab === 'progress' ? 'noProgress' : isVacantOnly ? 'noVacancies' : 'noCurrent';
+  const emptyKey = searchText
+    ? 'noMatches'
+    : tab === 'progress'
+      ? 'noProgress'
+      : isVacantOnly
+        ? 'noVacancies'
+        : 'noCurrent';
 
   return (
     <ListScreen
@@ -85,15 +118,33 @@ export function CallingListScreen({ navigation }: ScreenProps<'CallingList'>): R
           <SearchField label={t('callings.list.search')} value={searchText} onChangeText={setSearchText} />
           {tab === 'current' && (
             <ChipRow>
-              <Chip role="radio" label={t('callings.list.all', { count: callings.filter(isCurrent).length })} isSelected={!isVacantOnly} onPress={() => setIsVacantOnly(false)} />
-              <Chip role="radio" label={t('callings.list.vacant', { count: roster.filter(({ isVacant }) => isVacant).length })} isSelected={isVacantOnly} onPress={() => setIsVacantOnly(true)} />
+              <Chip
+                role="radio"
+                label={t('callings.list.all', { count: callings.filter(isCurrent).length })}
+                isSelected={!isVacantOnly}
+                onPress={() => setIsVacantOnly(false)}
+              />
+              <Chip
+                role="radio"
+                label={t('callings.list.vacant', { count: roster.filter(({ isVacant }) => isVacant).length })}
+                isSelected={isVacantOnly}
+                onPress={() => setIsVacantOnly(true)}
+              />
             </ChipRow>
           )}
-          {tab === 'progress' && <Notice tint="neutral" icon="lock-closed-outline" message={t('callings.list.confidential')} />}
+          {tab === 'progress' && (
+            <Notice tint="neutral" icon="lock-closed-outline" message={t('callings.list.confidential')} />
+          )}
           {tab === 'history' && (
             <ChipRow>
               {(['person', 'position'] as const).map((value) => (
-                <Chip key={value} role="radio" label={t(`callings.list.by.${value}`)} isSelected={grouping === value} onPress={() => setGrouping(value)} />
+                <Chip
+                  key={value}
+                  role="radio"
+                  label={t(`callings.list.by.${value}`)}
+                  isSelected={grouping === value}
+                  onPress={() => setGrouping(value)}
+                />
               ))}
             </ChipRow>
           )}

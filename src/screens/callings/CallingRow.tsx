@@ -33,11 +33,17 @@ export function CallingRow({ calling, historyOf }: CallingRowProps): ReactElemen
     <ListRow
       overline={historyOf ? overlines[historyOf] : calling.position}
       title={historyOf === 'person' ? calling.position : calling.memberName}
-      subtitle={!historyOf && calling.sustainedAt ? formatTimeServed(calling.sustainedAt, today) : formatPeriod(calling, today)}
+      subtitle={
+        !historyOf && calling.sustainedAt
+          ? formatTimeServed(calling.sustainedAt, today)
+          : formatPeriod(calling, today)
+      }
       trailing={calling.status !== 'released' && <StatusPill calling={calling} />}
       onPress={() => navigation.push('CallingDetail', { callingId: calling.id })}
     >
-      {hasPlannedRelease && <Pill label={t('callings.release.planned')} tint="warning" icon="lock-closed-outline" />}
+      {hasPlannedRelease && (
+        <Pill label={t('callings.release.planned')} tint="warning" icon="lock-closed-outline" />
+      )}
     </ListRow>
   );
 }
@@ -51,8 +57,14 @@ export function VacancyRow({ entry: { unit, position, candidates } }: { entry: R
     <View style={{ backgroundColor: tints.warning.background }}>
       <ListRow
         overline={position}
-        title={<Text variant="title" tint="warning">{t('callings.vacant')}</Text>}
-        subtitle={candidates.map(({ memberName, status }) => `${t(`callings.status.${status}`)}: ${memberName}`).join('\n')}
+        title={
+          <Text variant="title" tint="warning">
+            {t('callings.vacant')}
+          </Text>
+        }
+        subtitle={candidates
+          .map(({ memberName, status }) => `${t(`callings.status.${status}`)}: ${memberName}`)
+          .join('\n')}
         onPress={() => navigation.push('CallingPosition', { unit, position })}
       />
     </View>

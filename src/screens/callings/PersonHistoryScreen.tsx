@@ -10,13 +10,23 @@ export function PersonHistoryScreen({ route }: ScreenProps<'CallingPerson'>): Re
   const query = useCalling(route.params.callingId);
   const callings = useCallings().data ?? [];
   const calling = query.data;
-  if (!calling) return <Screen><QueryPlaceholder query={query} /></Screen>;
+  if (!calling)
+    return (
+      <Screen>
+        <QueryPlaceholder query={query} />
+      </Screen>
+    );
 
   return (
     <Screen onRefresh={query.refetch}>
       <StaleNotice query={query} />
-      <Text role="heading" variant="heading">{calling.memberName}</Text>
-      <CallingHistory historyOf="person" callings={callings.filter((other) => getPersonKey(other) === getPersonKey(calling))} />
+      <Text role="heading" variant="heading">
+        {calling.memberName}
+      </Text>
+      <CallingHistory
+        historyOf="person"
+        callings={callings.filter((other) => getPersonKey(other) === getPersonKey(calling))}
+      />
     </Screen>
   );
 }

@@ -1,7 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, EmptyState, Pill, QueryPlaceholder, RowGroup, Screen, StaleNotice, SwitchRow, Text } from '../../components';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Pill,
+  QueryPlaceholder,
+  RowGroup,
+  Screen,
+  StaleNotice,
+  SwitchRow,
+  Text,
+} from '../../components';
 import { useCallingActions, useCallings, useRoster } from '../../lib/api/callings';
 import { useCurrentMember } from '../../lib/api/me';
 import { getPositionKey } from '../../lib/callings/roster';
@@ -16,7 +27,11 @@ export function PositionScreen({ navigation, route }: ScreenProps<'CallingPositi
   const key = getPositionKey(route.params);
   const entry = useRoster().find((candidate) => getPositionKey(candidate) === key);
   if (!query.data || !entry) {
-    return <Screen><QueryPlaceholder query={{ ...query, isHidden: query.data !== undefined }} /></Screen>;
+    return (
+      <Screen>
+        <QueryPlaceholder query={{ ...query, isHidden: query.data !== undefined }} />
+      </Screen>
+    );
   }
 
   const { unit, position } = entry;
@@ -25,16 +40,28 @@ export function PositionScreen({ navigation, route }: ScreenProps<'CallingPositi
   return (
     <Screen
       onRefresh={query.refetch}
-      footer={isLeader && <Button label={t('callings.position.add')} icon="person-add-outline" onPress={() => navigation.navigate('CallingEditor', { unit, position })} />}
+      footer={
+        isLeader && (
+          <Button
+            label={t('callings.position.add')}
+            icon="person-add-outline"
+            onPress={() => navigation.navigate('CallingEditor', { unit, position })}
+          />
+        )
+      }
     >
       <StaleNotice query={query} />
       <Card>
         <Text variant="sectionLabel">{unit}</Text>
-        <Text role="heading" variant="heading">{position}</Text>
+        <Text role="heading" variant="heading">
+          {position}
+        </Text>
         {entry.isVacant && <Pill label={t('callings.vacant')} tint="warning" />}
       </Card>
       <CallingHistory historyOf="position" callings={callings} />
-      {callings.length === 0 && <EmptyState icon="time-outline" tint="neutral" title={t('callings.position.noHistory')} />}
+      {callings.length === 0 && (
+        <EmptyState icon="time-outline" tint="neutral" title={t('callings.position.noHistory')} />
+      )}
       {isLeader && (
         <RowGroup>
           <SwitchRow

@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, DateField, useSnackbar } from '../../components';
 import { useCallingActions } from '../../lib/api/callings';
 import { useCurrentMember } from '../../lib/api/me';
-import { type Calling, type CallingStatus, findInvalidStep, getLatestDate, listTakenSteps } from '../../lib/callings/steps';
+import {
+  type Calling,
+  type CallingStatus,
+  findInvalidStep,
+  getLatestDate,
+  listTakenSteps,
+} from '../../lib/callings/steps';
 import { getToday } from '../../lib/dates';
 import { useServices } from '../../lib/services/ServicesContext';
 
@@ -74,7 +80,12 @@ export function PlanReleaseDialog({ calling, onClose }: DialogProps): ReactEleme
       onConfirm={confirmPlan}
       onCancel={onClose}
     >
-      <DateField label={t('callings.release.date')} value={date} minimumDate={today} onChange={(value) => setDate(value ?? today)} />
+      <DateField
+        label={t('callings.release.date')}
+        value={date}
+        minimumDate={today}
+        onChange={(value) => setDate(value ?? today)}
+      />
     </ConfirmDialog>
   );
 }

@@ -1,5 +1,11 @@
 import { getPersonKey, getPositionKey, groupByKey, type RosterEntry } from '../../lib/callings/roster';
-import { type Calling, getLatestDate, IN_PROGRESS_STATUSES, isCurrent, isInProgress } from '../../lib/callings/steps';
+import {
+  type Calling,
+  getLatestDate,
+  IN_PROGRESS_STATUSES,
+  isCurrent,
+  isInProgress,
+} from '../../lib/callings/steps';
 import { matchesQuery } from '../../lib/textFilter';
 import { i18n } from '../../locales';
 
@@ -25,20 +31,29 @@ export function buildCurrentSections(roster: readonly RosterEntry[]): ListSectio
   return [...groupByKey(roster, ({ unit }) => unit.toLowerCase()).values()].map((entries) => ({
     title: entries[0].unit,
     rows: entries.flatMap((entry): Row[] =>
-      entry.isVacant ? [{ type: 'vacancy', key: getPositionKey(entry), entry }] : entry.holders.map(buildCallingRow),
+      entry.isVacant
+        ? [{ type: 'vacancy', key: getPositionKey(entry), entry }]
+        : entry.holders.map(buildCallingRow),
     ),
   }));
 }
 
 /** Groups by what each calling waits for, longest wait first. */
 export function buildProgressSections(callings: readonly Calling[]): ListSection[] {
-  const sorted = [...callings].sort((first, second) => getLatestDate(first).localeCompare(getLatestDate(second)));
+  const sorted = [...callings].sort((first, second) =>
+    getLatestDate(first).localeCompare(getLatestDate(second)),
+  );
   const stepSections = [...IN_PROGRESS_STATUSES, 'sustained' as const].map((status) => ({
     title: i18n.t(`callings.list.waiting.${status}`),
-    rows: sorted.filter((calling) => calling.status === status && isAwaitingStep(calling)).map(buildCallingRow),
+    rows: sorted
+      .filter((calling) => calling.status === status && isAwaitingStep(calling))
+      .map(buildCallingRow),
   }));
   const releases = sorted.filter((calling) => isCurrent(calling) && calling.plannedReleaseDate);
-  return [...stepSections, { title: i18n.t('callings.list.plannedReleases'), rows: releases.map(buildCallingRow) }];
+  return [
+    ...stepSections,
+    { title: i18n.t('callings.list.plannedReleases'), rows: releases.map(buildCallingRow) },
+  ];
 }
 
 /** A calling that was entered as already held has no earlier step, and waits for nothing. */
@@ -48,11 +63,18 @@ function isAwaitingStep(calling: Calling): boolean {
 
 export function buildPersonSections(callings: readonly Calling[]): ListSection[] {
   const sorted = [...callings].sort((first, second) => first.memberName.localeCompare(second.memberName));
-  const rows = [...groupByKey(sorted, getPersonKey)].map(([key, group]): Row => ({ type: 'person', key, callings: group }));
+  const rows = [...groupByKey(sorted, getPersonKey)].map(([key, group]): Row => ({
+    type: 'person',
+    key,
+    callings: group,
+  }));
   return [{ title: i18n.t('callings.list.people'), rows }];
 }
 
-export function buildPositionSections(callings: readonly Calling[], roster: readonly RosterEntry[]): ListSection[] {
+export function buildPositionSections(
+  callings: readonly Calling[],
+  roster: readonly RosterEntry[],
+): ListSection[] {
   const callingsByPosition = groupByKey(callings, getPositionKey);
   return [...groupByKey(roster, ({ unit }) => unit.toLowerCase()).values()].map((entries) => ({
     title: entries[0].unit,
@@ -70,11 +92,17 @@ function getSearchText(row: Row): string {
 }
 
 /** Flattens the rows that match into the items of a virtualized list, without empty sections. */
-export function buildListItems(sections: readonly ListSection[], query: string, rowType?: Row['type']): ListItem[] {
+export function buildListItems(
+  sections: readonly ListSection[],
+  query: string,
+  rowType?: Row['type'],
+): ListItem[] {
   return sections
     .map(({ title, rows }) => ({
       title,
-      rows: rows.filter((row) => row.type === (rowType ?? row.type) && matchesQuery(getSearchText(row), query)),
+      rows: rows.filter(
+        (row) => row.type === (rowType ?? row.type) && matchesQuery(getSearchText(row), query),
+      ),
     }))
     .filter(({ rows }) => rows.length > 0)
     .flatMap(({ title, rows }, sectionIndex): ListItem[] => [

@@ -19,7 +19,8 @@ export const STATUS_TINTS: Record<CallingStatus, TintName> = {
 /** Returns text such as "12 days", "5 months" or "2 years, 1 month". */
 export function formatTimeServed(startDate: string, endDate: string): string {
   const monthCount = dayjs.utc(endDate).diff(dayjs.utc(startDate), 'month');
-  if (monthCount < 1) return i18n.t('callings.duration.day', { count: Math.max(0, countDays(startDate, endDate)) });
+  if (monthCount < 1)
+    return i18n.t('callings.duration.day', { count: Math.max(0, countDays(startDate, endDate)) });
   const [years, months] = [Math.floor(monthCount / 12), monthCount % 12];
   return [
     years > 0 && i18n.t('callings.duration.year', { count: years }),

@@ -18,8 +18,28 @@ declare module '../../navigation/types' {
 
 export const callingRoutes: RouteDefinition[] = [
   { name: 'CallingList', component: CallingListScreen, titleKey: 'common.tabs.callings', path: 'callings' },
-  { name: 'CallingDetail', component: CallingDetailScreen, titleKey: 'callings.detail.title', path: 'callings/:callingId' },
-  { name: 'CallingEditor', component: CallingEditorScreen, titleKey: 'callings.editor.newTitle', path: 'calling-editor' },
-  { name: 'CallingPosition', component: PositionScreen, titleKey: 'callings.position.title', path: 'position' },
-  { name: 'CallingPerson', component: PersonHistoryScreen, titleKey: 'callings.person.title', path: 'callings/:callingId/person' },
+  {
+    name: 'CallingDetail',
+    component: CallingDetailScreen,
+    titleKey: 'callings.detail.title',
+    path: 'callings/:callingId',
+  },
+  {
+    name: 'CallingEditor',
+    component: CallingEditorScreen,
+    titleKey: 'callings.editor.newTitle',
+    path: 'calling-editor',
+  },
+  {
+    name: 'CallingPosition',
+    component: PositionScreen,
+    titleKey: 'callings.position.title',
+    path: 'position',
+  },
+  {
+    name: 'CallingPerson',
+    component: PersonHistoryScreen,
+    titleKey: 'callings.person.title',
+    path: 'callings/:callingId/person',
+  },
 ];

@@ -1,7 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, CheckRow, DateField, FormGroup, MemberField, RowGroup, Section, Sheet, Text, useSnackbar } from '../../components';
+import {
+  Button,
+  CheckRow,
+  DateField,
+  FormGroup,
+  MemberField,
+  RowGroup,
+  Section,
+  Sheet,
+  Text,
+  useSnackbar,
+} from '../../components';
 import { useCurrentMember } from '../../lib/api/me';
 import { useProgrammeActions } from '../../lib/api/programmes';
 import type { Calling } from '../../lib/callings/steps';
@@ -49,7 +60,10 @@ export function ConfirmBusinessSheet({ programme, items, onClose }: ConfirmBusin
       // The title has no name, because a copied name would survive the person's account deletion.
       const title = t('sacrament.setApart.itemTitle', { position });
       enqueueMutation(
-        { endpoint: 'POST /action-items', body: { id: ids.createUuid(), title, assigneeId, dueDate, meetingId } },
+        {
+          endpoint: 'POST /action-items',
+          body: { id: ids.createUuid(), title, assigneeId, dueDate, meetingId },
+        },
         { label: t('sacrament.sync.actionItem'), text: title },
       );
     }
@@ -63,7 +77,11 @@ export function ConfirmBusinessSheet({ programme, items, onClose }: ConfirmBusin
       overline={calling.position}
       title={calling.memberName}
       isChecked={isChecked(calling)}
-      onChange={(value) => setUncheckedIds(value ? uncheckedIds.filter((id) => id !== calling.id) : [...uncheckedIds, calling.id])}
+      onChange={(value) =>
+        setUncheckedIds(
+          value ? uncheckedIds.filter((id) => id !== calling.id) : [...uncheckedIds, calling.id],
+        )
+      }
     />
   );
 
@@ -75,7 +93,11 @@ export function ConfirmBusinessSheet({ programme, items, onClose }: ConfirmBusin
         onClose={onClose}
         footer={
           <>
-            <Button label={t('sacrament.setApart.add', { count: callings.length })} isDisabled={callings.length === 0} onPress={() => addActionItems(callings)} />
+            <Button
+              label={t('sacrament.setApart.add', { count: callings.length })}
+              isDisabled={callings.length === 0}
+              onPress={() => addActionItems(callings)}
+            />
             <Button label={t('sacrament.setApart.skip')} variant="text" onPress={onClose} />
           </>
         }
@@ -83,8 +105,18 @@ export function ConfirmBusinessSheet({ programme, items, onClose }: ConfirmBusin
         <Text variant="secondary">{t('sacrament.setApart.message')}</Text>
         <RowGroup>{sustained.map(renderCheckRow)}</RowGroup>
         <FormGroup>
-          <MemberField label={t('sacrament.setApart.assignee')} value={assigneeId} onChange={(id) => setAssigneeId(id ?? member.id)} />
-          <DateField label={t('sacrament.setApart.dueDate')} value={dueDate} minimumDate={today} isClearable onChange={setDueDate} />
+          <MemberField
+            label={t('sacrament.setApart.assignee')}
+            value={assigneeId}
+            onChange={(id) => setAssigneeId(id ?? member.id)}
+          />
+          <DateField
+            label={t('sacrament.setApart.dueDate')}
+            value={dueDate}
+            minimumDate={today}
+            isClearable
+            onChange={setDueDate}
+          />
         </FormGroup>
       </Sheet>
     );
@@ -94,12 +126,26 @@ export function ConfirmBusinessSheet({ programme, items, onClose }: ConfirmBusin
     <Sheet
       title={t('sacrament.business.confirmTitle')}
       onClose={onClose}
-      footer={<Button label={t('sacrament.business.confirmCount', { count: checkedItems.length })} isDisabled={checkedItems.length === 0} onPress={confirmItems} />}
+      footer={
+        <Button
+          label={t('sacrament.business.confirmCount', { count: checkedItems.length })}
+          isDisabled={checkedItems.length === 0}
+          onPress={confirmItems}
+        />
+      }
     >
       <Text variant="secondary">{t('sacrament.business.confirmMessage')}</Text>
       {(['release', 'sustain'] as const).map((action) => {
-        const rows = items.filter((item) => item.action === action).map(({ calling }) => renderCheckRow(calling));
-        return rows.length > 0 && <Section key={action} title={t(`sacrament.business.${action}`)}><RowGroup>{rows}</RowGroup></Section>;
+        const rows = items
+          .filter((item) => item.action === action)
+          .map(({ calling }) => renderCheckRow(calling));
+        return (
+          rows.length > 0 && (
+            <Section key={action} title={t(`sacrament.business.${action}`)}>
+              <RowGroup>{rows}</RowGroup>
+            </Section>
+          )
+        );
       })}
     </Sheet>
   );

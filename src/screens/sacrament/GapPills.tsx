@@ -9,7 +9,10 @@ export function GapPills({ programme }: { programme: Programme }): ReactNode {
   const { t } = useTranslation();
   const gaps = listGaps(programme);
 
-  if (!programme.parts.some(({ kind }) => kind)) return <Pill label={t('sacrament.gaps.everything')} tint="warning" />;
+  if (!programme.parts.some(({ kind }) => kind))
+    return <Pill label={t('sacrament.gaps.everything')} tint="warning" />;
   if (gaps.length === 0) return <Pill label={t('sacrament.gaps.none')} tint="success" icon="checkmark" />;
-  return gaps.map(({ type, count }) => <Pill key={type} label={t(`sacrament.gaps.${type}`, { count })} tint="warning" />);
+  return gaps.map(({ type, count }) => (
+    <Pill key={type} label={t(`sacrament.gaps.${type}`, { count })} tint="warning" />
+  ));
 }

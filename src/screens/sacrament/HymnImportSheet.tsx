@@ -1,7 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorNotice, FormGroup, ListRow, Notice, RowGroup, Section, Sheet, Text, TextField } from '../../components';
+import {
+  Button,
+  ErrorNotice,
+  FormGroup,
+  ListRow,
+  Notice,
+  RowGroup,
+  Section,
+  Sheet,
+  Text,
+  TextField,
+} from '../../components';
 import { useImportHymns } from '../../lib/api/hymns';
 import { FileTooLargeError } from '../../lib/services/FileTooLargeError';
 import { useServices } from '../../lib/services/ServicesContext';
@@ -27,13 +38,26 @@ export function HymnImportSheet({ onClose }: { onClose: () => void }): ReactElem
   if (importHymns.data) {
     const { addedCount, updatedCount, unchangedCount, skippedCount, skippedLines } = importHymns.data;
     return (
-      <Sheet title={t('sacrament.import.title')} onClose={onClose} footer={<Button label={t('common.done')} onPress={onClose} />}>
-        <Notice tint="success" title={t('sacrament.import.added', { count: addedCount })} message={t('sacrament.import.others', { updatedCount, unchangedCount })} />
+      <Sheet
+        title={t('sacrament.import.title')}
+        onClose={onClose}
+        footer={<Button label={t('common.done')} onPress={onClose} />}
+      >
+        <Notice
+          tint="success"
+          title={t('sacrament.import.added', { count: addedCount })}
+          message={t('sacrament.import.others', { updatedCount, unchangedCount })}
+        />
         {skippedCount > 0 && (
           <Section title={t('sacrament.import.skipped', { count: skippedCount })} tint="warning">
             <RowGroup>
               {skippedLines.map((line) => (
-                <ListRow key={line.lineNumber} overline={t('sacrament.import.line', { number: line.lineNumber })} title={line.text} subtitle={t(`sacrament.import.reasons.${line.reason}`)} />
+                <ListRow
+                  key={line.lineNumber}
+                  overline={t('sacrament.import.line', { number: line.lineNumber })}
+                  title={line.text}
+                  subtitle={t(`sacrament.import.reasons.${line.reason}`)}
+                />
               ))}
             </RowGroup>
           </Section>
@@ -57,11 +81,24 @@ export function HymnImportSheet({ onClose }: { onClose: () => void }): ReactElem
       }
     >
       <Text variant="secondary">{t('sacrament.import.message')}</Text>
-      <Button label={t('sacrament.import.chooseFile')} icon="document-outline" variant="secondary" isPending={importHymns.isPending && isFileUpload} onPress={importFile} />
+      <Button
+        label={t('sacrament.import.chooseFile')}
+        icon="document-outline"
+        variant="secondary"
+        isPending={importHymns.isPending && isFileUpload}
+        onPress={importFile}
+      />
       {fileError && <Notice tint="danger" message={t(`sacrament.import.${fileError}`)} />}
       <ErrorNotice error={importHymns.error} />
       <FormGroup>
-        <TextField multiline autoCorrect={false} label={t('sacrament.import.paste')} placeholder={t('sacrament.import.example')} value={text} onChangeText={setText} />
+        <TextField
+          multiline
+          autoCorrect={false}
+          label={t('sacrament.import.paste')}
+          placeholder={t('sacrament.import.example')}
+          value={text}
+          onChangeText={setText}
+        />
       </FormGroup>
     </Sheet>
   );

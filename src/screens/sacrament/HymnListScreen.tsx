@@ -1,7 +1,16 @@
 import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, FloatingButton, HeaderButton, ListScreen, QueryPlaceholder, RowGroupItem, SearchField, StaleNotice } from '../../components';
+import {
+  EmptyState,
+  FloatingButton,
+  HeaderButton,
+  ListScreen,
+  QueryPlaceholder,
+  RowGroupItem,
+  SearchField,
+  StaleNotice,
+} from '../../components';
 import { type Hymn, useHymns } from '../../lib/api/hymns';
 import { useCurrentMember } from '../../lib/api/me';
 import { searchHymns } from '../../lib/sacrament/hymnSearch';
@@ -22,20 +31,33 @@ export function HymnListScreen({ navigation }: ScreenProps<'HymnList'>): ReactEl
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      headerRight: () => isLeader && <HeaderButton label={t('sacrament.import.action')} onPress={() => setIsImporting(true)} />,
+      headerRight: () =>
+        isLeader && (
+          <HeaderButton label={t('sacrament.import.action')} onPress={() => setIsImporting(true)} />
+        ),
     });
   }, [navigation, isLeader, t]);
 
   function renderEmpty() {
     if (!query.data) return <QueryPlaceholder query={query} />;
-    if (hasHymns) return <EmptyState icon="search-outline" tint="sacrament" title={t('common.field.noMatches')} message={t('sacrament.hymns.noMatches')} />;
+    if (hasHymns)
+      return (
+        <EmptyState
+          icon="search-outline"
+          tint="sacrament"
+          title={t('common.field.noMatches')}
+          message={t('sacrament.hymns.noMatches')}
+        />
+      );
     return (
       <EmptyState
         icon="musical-notes-outline"
         tint="sacrament"
         title={t('sacrament.hymns.emptyTitle')}
         message={t('sacrament.hymns.emptyMessage')}
-        action={isLeader ? { label: t('sacrament.import.title'), onPress: () => setIsImporting(true) } : undefined}
+        action={
+          isLeader ? { label: t('sacrament.import.title'), onPress: () => setIsImporting(true) } : undefined
+        }
       />
     );
   }
@@ -54,13 +76,20 @@ export function HymnListScreen({ navigation }: ScreenProps<'HymnList'>): ReactEl
           hasHymns && (
             <>
               <StaleNotice query={query} />
-              <SearchField label={t('sacrament.hymns.search')} value={searchText} onChangeText={setSearchText} />
+              <SearchField
+                label={t('sacrament.hymns.search')}
+                value={searchText}
+                onChangeText={setSearchText}
+              />
             </>
           )
         }
         empty={renderEmpty()}
         onRefresh={query.refetch}
-        floatingButton={isLeader && query.data && <FloatingButton label={t('sacrament.hymns.add')} onPress={() => setEditor({})} />}
+        floatingButton={
+          isLeader &&
+          query.data && <FloatingButton label={t('sacrament.hymns.add')} onPress={() => setEditor({})} />
+        }
       />
       {isImporting && <HymnImportSheet onClose={() => setIsImporting(false)} />}
       {editor && <HymnSheet hymn={editor.hymn} onClose={() => setEditor(null)} />}

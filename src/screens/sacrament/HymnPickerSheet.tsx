@@ -17,7 +17,12 @@ interface HymnPickerSheetProps {
 }
 
 /** Searches the hymn list. Whatever is typed can be used as it is, even if the list never loaded. */
-export function HymnPickerSheet({ title, isForSacrament, onSelect, onClose }: HymnPickerSheetProps): ReactElement {
+export function HymnPickerSheet({
+  title,
+  isForSacrament,
+  onSelect,
+  onClose,
+}: HymnPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const hymns = useHymns().data ?? [];
   const [searchText, setSearchText] = useState('');
@@ -26,8 +31,12 @@ export function HymnPickerSheet({ title, isForSacrament, onSelect, onClose }: Hy
   const typed = parseHymnText(searchText);
   const typedText = formatHymn(typed.number, typed.title);
   const hasFilter = isForSacrament && !typedText && hymns.some(({ isSacramentHymn }) => isSacramentHymn);
-  const matches = searchHymns(hymns, searchText).filter((hymn) => !hasFilter || !isSacramentOnly || hymn.isSacramentHymn);
-  const isNew = typedText !== '' && !matches.some(({ number, title }) => number === typed.number && [title, ''].includes(typed.title));
+  const matches = searchHymns(hymns, searchText).filter(
+    (hymn) => !hasFilter || !isSacramentOnly || hymn.isSacramentHymn,
+  );
+  const isNew =
+    typedText !== '' &&
+    !matches.some(({ number, title }) => number === typed.number && [title, ''].includes(typed.title));
 
   function selectHymn({ number, title }: HymnChoice) {
     onSelect({ number, title });
@@ -36,10 +45,20 @@ export function HymnPickerSheet({ title, isForSacrament, onSelect, onClose }: Hy
 
   return (
     <Sheet title={title} onClose={onClose} isScrollable={false}>
-      <SearchField label={t('sacrament.hymns.search')} autoCapitalize="words" maxLength={MAX_LENGTH.title} value={searchText} onChangeText={setSearchText} />
+      <SearchField
+        label={t('sacrament.hymns.search')}
+        autoCapitalize="words"
+        maxLength={MAX_LENGTH.title}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       {hasFilter && (
         <ChipRow>
-          <Chip label={t('sacrament.hymns.sacramentOnly')} isSelected={isSacramentOnly} onPress={() => setIsSacramentOnly(!isSacramentOnly)} />
+          <Chip
+            label={t('sacrament.hymns.sacramentOnly')}
+            isSelected={isSacramentOnly}
+            onPress={() => setIsSacramentOnly(!isSacramentOnly)}
+          />
         </ChipRow>
       )}
       <FlashList
@@ -53,12 +72,25 @@ export function HymnPickerSheet({ title, isForSacrament, onSelect, onClose }: Hy
           </RowGroupItem>
         )}
         ListEmptyComponent={
-          isNew ? null : <EmptyState icon="musical-notes-outline" tint="sacrament" title={t('sacrament.hymns.typeTitle')} message={t('sacrament.hymns.typeMessage')} />
+          isNew ? null : (
+            <EmptyState
+              icon="musical-notes-outline"
+              tint="sacrament"
+              title={t('sacrament.hymns.typeTitle')}
+              message={t('sacrament.hymns.typeMessage')}
+            />
+          )
         }
         ListFooterComponent={
           isNew ? (
             <RowGroupItem isFirst={matches.length === 0} isLast>
-              <ListRow icon="create-outline" tint="sacrament" title={t('sacrament.hymns.useText', { text: typedText })} hasChevron={false} onPress={() => selectHymn(typed)} />
+              <ListRow
+                icon="create-outline"
+                tint="sacrament"
+                title={t('sacrament.hymns.useText', { text: typedText })}
+                hasChevron={false}
+                onPress={() => selectHymn(typed)}
+              />
             </RowGroupItem>
           ) : null
         }

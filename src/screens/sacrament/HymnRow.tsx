@@ -15,7 +15,11 @@ export function HymnRow({ hymn, ...rowProps }: HymnRowProps): ReactElement {
   return (
     <ListRow
       {...rowProps}
-      leading={<Text variant="title" tint="sacrament" align="center" style={styles.number}>{hymn.number ?? '–'}</Text>}
+      leading={
+        <Text variant="title" tint="sacrament" align="center" style={styles.number}>
+          {hymn.number ?? '–'}
+        </Text>
+      }
       title={hymn.title}
       subtitle={formatUsage('hymn', hymn)}
     />

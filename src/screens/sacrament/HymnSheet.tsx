@@ -23,7 +23,9 @@ export function HymnSheet({ hymn, onClose }: HymnSheetProps): ReactElement {
   const [title, setTitle] = useState(hymn?.title ?? '');
   const [isSacramentHymn, setIsSacramentHymn] = useState(hymn?.isSacramentHymn ?? false);
   const [showsErrors, setShowsErrors] = useState(false);
-  const duplicate = hymns.find((other) => number !== null && other.number === number && other.id !== hymn?.id);
+  const duplicate = hymns.find(
+    (other) => number !== null && other.number === number && other.id !== hymn?.id,
+  );
 
   function saveHymn() {
     setShowsErrors(true);
@@ -38,7 +40,9 @@ export function HymnSheet({ hymn, onClose }: HymnSheetProps): ReactElement {
   function removeHymn(removed: Hymn) {
     deleteHymn(removed);
     onClose();
-    showUndo(t('sacrament.hymns.removed'), () => createHymn({ number: removed.number, title: removed.title, isSacramentHymn: removed.isSacramentHymn }));
+    showUndo(t('sacrament.hymns.removed'), () =>
+      createHymn({ number: removed.number, title: removed.title, isSacramentHymn: removed.isSacramentHymn }),
+    );
   }
 
   return (
@@ -67,9 +71,20 @@ export function HymnSheet({ hymn, onClose }: HymnSheetProps): ReactElement {
         />
       </FormGroup>
       <RowGroup>
-        <SwitchRow title={t('sacrament.parts.sacramentHymn')} value={isSacramentHymn} onChange={setIsSacramentHymn} />
+        <SwitchRow
+          title={t('sacrament.parts.sacramentHymn')}
+          value={isSacramentHymn}
+          onChange={setIsSacramentHymn}
+        />
       </RowGroup>
-      {hymn && <Button label={t('sacrament.hymns.remove')} icon="trash-outline" variant="destructiveText" onPress={() => removeHymn(hymn)} />}
+      {hymn && (
+        <Button
+          label={t('sacrament.hymns.remove')}
+          icon="trash-outline"
+          variant="destructiveText"
+          onPress={() => removeHymn(hymn)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -19,7 +19,12 @@ export function PartPicker({ part, onChange, onClose }: PartPickerProps): ReactE
   const { person } = getPartRule(part);
 
   return person ? (
-    <PersonPickerSheet title={title} activity={person} onSelect={(memberId) => onChange({ memberId, invitation: null })} onClose={onClose} />
+    <PersonPickerSheet
+      title={title}
+      activity={person}
+      onSelect={(memberId) => onChange({ memberId, invitation: null })}
+      onClose={onClose}
+    />
   ) : (
     <HymnPickerSheet
       title={title}

@@ -9,7 +9,12 @@ import { formatHymn, getAssigneeId, getPartRule, isPartOpen, type Part } from '.
 import { useTheme } from '../../theme';
 import { getPartLabel } from './labels';
 
-const INVITATION_TINTS = { none: 'neutral', invited: 'warning', confirmed: 'success', declined: 'danger' } as const;
+const INVITATION_TINTS = {
+  none: 'neutral',
+  invited: 'warning',
+  confirmed: 'success',
+  declined: 'danger',
+} as const;
 
 interface PartRowProps {
   part: Part;
@@ -44,9 +49,17 @@ export function PartRow({ part, summary, ...rowProps }: PartRowProps): ReactElem
         overline={hasSlot ? label : undefined}
         title={hasSlot ? value || placeholder : label}
         subtitle={[!person && name, part.topic, summary, part.notes].filter(Boolean).join('\n')}
-        trailing={person === 'talk' && name && <Pill label={t(`sacrament.invitation.${invitation}`)} tint={INVITATION_TINTS[invitation]} />}
+        trailing={
+          person === 'talk' &&
+          name && <Pill label={t(`sacrament.invitation.${invitation}`)} tint={INVITATION_TINTS[invitation]} />
+        }
       >
-        {invitation === 'declined' && <Pill label={t('sacrament.part.declinedBy', { name: getMemberName(part.memberId) })} tint="danger" />}
+        {invitation === 'declined' && (
+          <Pill
+            label={t('sacrament.part.declinedBy', { name: getMemberName(part.memberId) })}
+            tint="danger"
+          />
+        )}
       </ListRow>
     </View>
   );

@@ -1,7 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Chip, ChipRow, Field, FormGroup, NumberStepper, PickerField, Sheet, TextField } from '../../components';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  Field,
+  FormGroup,
+  NumberStepper,
+  PickerField,
+  Sheet,
+  TextField,
+} from '../../components';
 import { ITEM_MINUTES } from '../../lib/api/agenda';
 import { MAX_LENGTH } from '../../lib/api/limits';
 import { useCurrentMember } from '../../lib/api/me';
@@ -37,7 +47,12 @@ export function PartSheet({ part, onSave, onRemove, onClose }: PartSheetProps): 
   }
 
   return (
-    <Sheet title={getPartLabel(part, unitType)} hasUnsavedChanges={hasChanges} onClose={onClose} footer={<Button label={t('common.save')} onPress={savePart} />}>
+    <Sheet
+      title={getPartLabel(part, unitType)}
+      hasUnsavedChanges={hasChanges}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} onPress={savePart} />}
+    >
       <FormGroup>
         {person && (
           <PickerField
@@ -73,7 +88,12 @@ export function PartSheet({ part, onSave, onRemove, onClose }: PartSheetProps): 
           />
         )}
         {hasTopic && (
-          <TextField label={t(hasHymn ? 'sacrament.part.performer' : 'sacrament.part.topic')} maxLength={MAX_LENGTH.title} value={values.topic} onChangeText={(topic) => addChanges({ topic })} />
+          <TextField
+            label={t(hasHymn ? 'sacrament.part.performer' : 'sacrament.part.topic')}
+            maxLength={MAX_LENGTH.title}
+            value={values.topic}
+            onChangeText={(topic) => addChanges({ topic })}
+          />
         )}
         <TextField
           multiline
@@ -83,9 +103,20 @@ export function PartSheet({ part, onSave, onRemove, onClose }: PartSheetProps): 
           value={values.notes}
           onChangeText={(notes) => addChanges({ notes })}
         />
-        <NumberStepper label={t('sacrament.part.minutes')} min={ITEM_MINUTES.min} max={ITEM_MINUTES.max} value={values.minutes} onChange={(minutes) => addChanges({ minutes })} />
+        <NumberStepper
+          label={t('sacrament.part.minutes')}
+          min={ITEM_MINUTES.min}
+          max={ITEM_MINUTES.max}
+          value={values.minutes}
+          onChange={(minutes) => addChanges({ minutes })}
+        />
       </FormGroup>
-      <Button label={t('sacrament.part.remove')} icon="trash-outline" variant="destructiveText" onPress={onRemove} />
+      <Button
+        label={t('sacrament.part.remove')}
+        icon="trash-outline"
+        variant="destructiveText"
+        onPress={onRemove}
+      />
       {isPicking && <PartPicker part={part} onChange={addChanges} onClose={() => setIsPicking(false)} />}
     </Sheet>
   );

@@ -2,7 +2,16 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Chip, ChipRow, ListRow, QueryPlaceholder, RowGroupItem, SearchField, Sheet } from '../../components';
+import {
+  Avatar,
+  Chip,
+  ChipRow,
+  ListRow,
+  QueryPlaceholder,
+  RowGroupItem,
+  SearchField,
+  Sheet,
+} from '../../components';
 import { MAX_LENGTH } from '../../lib/api/limits';
 import { type Member, useAddMember, useMembers } from '../../lib/api/members';
 import { useParticipation } from '../../lib/api/programmes';
@@ -18,16 +27,25 @@ interface PersonPickerSheetProps {
   onClose: () => void;
 }
 
-export function PersonPickerSheet({ title, activity, onSelect, onClose }: PersonPickerSheetProps): ReactElement {
+export function PersonPickerSheet({
+  title,
+  activity,
+  onSelect,
+  onClose,
+}: PersonPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const members = useMembers();
   const addMember = useAddMember();
   const participation = useParticipation().data;
-  const leaderIds = useSeriesList().data?.flatMap(({ type, memberIds }) => (type === 'sacrament' ? memberIds : []));
+  const leaderIds = useSeriesList().data?.flatMap(({ type, memberIds }) =>
+    type === 'sacrament' ? memberIds : [],
+  );
   const [searchText, setSearchText] = useState('');
   const [order, setOrder] = useState<'name' | 'longestAgo'>('name');
 
-  const usageById = new Map(participation?.filter((entry) => entry.activity === activity).map((entry) => [entry.memberId, entry]));
+  const usageById = new Map(
+    participation?.filter((entry) => entry.activity === activity).map((entry) => [entry.memberId, entry]),
+  );
   function getSortKey({ id }: Member): string {
     if (activity === 'leader') return leaderIds?.includes(id) ? '0' : '1';
     const usage = order === 'longestAgo' ? usageById.get(id) : undefined;
@@ -35,9 +53,14 @@ export function PersonPickerSheet({ title, activity, onSelect, onClose }: Person
   }
   const matches = (members.data ?? [])
     .filter(({ active, displayName }) => active && matchesQuery(displayName, searchText))
-    .sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)) || first.displayName.localeCompare(second.displayName));
+    .sort(
+      (first, second) =>
+        getSortKey(first).localeCompare(getSortKey(second)) ||
+        first.displayName.localeCompare(second.displayName),
+    );
   const name = searchText.trim();
-  const isNewName = name !== '' && !matches.some(({ displayName }) => displayName.toLowerCase() === name.toLowerCase());
+  const isNewName =
+    name !== '' && !matches.some(({ displayName }) => displayName.toLowerCase() === name.toLowerCase());
 
   function selectPerson(memberId: string) {
     onSelect(memberId);
@@ -46,11 +69,23 @@ export function PersonPickerSheet({ title, activity, onSelect, onClose }: Person
 
   return (
     <Sheet title={title} onClose={onClose} isScrollable={false}>
-      <SearchField label={t('sacrament.people.search')} autoCapitalize="words" maxLength={MAX_LENGTH.name} value={searchText} onChangeText={setSearchText} />
+      <SearchField
+        label={t('sacrament.people.search')}
+        autoCapitalize="words"
+        maxLength={MAX_LENGTH.name}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       {activity !== 'leader' && (
         <ChipRow>
           {(['name', 'longestAgo'] as const).map((value) => (
-            <Chip key={value} role="radio" label={t(`sacrament.people.order.${value}`)} isSelected={order === value} onPress={() => setOrder(value)} />
+            <Chip
+              key={value}
+              role="radio"
+              label={t(`sacrament.people.order.${value}`)}
+              isSelected={order === value}
+              onPress={() => setOrder(value)}
+            />
           ))}
         </ChipRow>
       )}
@@ -65,7 +100,9 @@ export function PersonPickerSheet({ title, activity, onSelect, onClose }: Person
               <ListRow
                 leading={<Avatar name={item.displayName} />}
                 title={item.displayName}
-                subtitle={activity !== 'leader' && participation && formatUsage(activity, usageById.get(item.id))}
+                subtitle={
+                  activity !== 'leader' && participation && formatUsage(activity, usageById.get(item.id))
+                }
                 hasChevron={false}
                 onPress={() => selectPerson(item.id)}
               />

@@ -28,12 +28,23 @@ export function PlanSundaySheet({ series, date, example, onClose }: PlanSundaySh
   const { timeZone } = useCurrentMember();
   const { planSunday } = useProgrammeActions();
   const usualLocation = example?.location ?? '';
-  const [values, setValues] = useState<SundayValues>({ kind: isFirstSunday(date) ? 'fast' : 'regular', theme: '' });
-  const [time, setTime] = useState(example ? toZonedTime(example.startsAt, timeZone).format('HH:mm') : DEFAULT_TIME);
+  const [values, setValues] = useState<SundayValues>({
+    kind: isFirstSunday(date) ? 'fast' : 'regular',
+    theme: '',
+  });
+  const [time, setTime] = useState(
+    example ? toZonedTime(example.startsAt, timeZone).format('HH:mm') : DEFAULT_TIME,
+  );
   const [location, setLocation] = useState(usualLocation);
 
   function saveSunday() {
-    planSunday({ ...values, location, seriesId: series.id, title: series.name, startsAt: fromZonedTime(date, time, timeZone) });
+    planSunday({
+      ...values,
+      location,
+      seriesId: series.id,
+      title: series.name,
+      startsAt: fromZonedTime(date, time, timeZone),
+    });
     haptics.confirm();
     onClose();
   }
@@ -49,7 +60,12 @@ export function PlanSundaySheet({ series, date, example, onClose }: PlanSundaySh
       {values.kind !== 'noMeeting' && (
         <FormGroup>
           <TimeField label={t('sacrament.sunday.time')} value={time} onChange={setTime} />
-          <TextField label={t('sacrament.sunday.location')} maxLength={MAX_LENGTH.title} value={location} onChangeText={setLocation} />
+          <TextField
+            label={t('sacrament.sunday.location')}
+            maxLength={MAX_LENGTH.title}
+            value={location}
+            onChangeText={setLocation}
+          />
         </FormGroup>
       )}
     </Sheet>

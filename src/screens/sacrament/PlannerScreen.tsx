@@ -2,7 +2,19 @@ import dayjs from 'dayjs';
 import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Chip, ChipRow, EmptyState, HeaderButton, Notice, QueryPlaceholder, RowGroup, Screen, Section, StaleNotice } from '../../components';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  EmptyState,
+  HeaderButton,
+  Notice,
+  QueryPlaceholder,
+  RowGroup,
+  Screen,
+  Section,
+  StaleNotice,
+} from '../../components';
 import { useCallings } from '../../lib/api/callings';
 import { useHymns } from '../../lib/api/hymns';
 import { useCurrentMember } from '../../lib/api/me';
@@ -35,11 +47,22 @@ export function PlannerScreen({ navigation }: ScreenProps<'SacramentPlanner'>): 
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      headerRight: () => <HeaderButton label={t('sacrament.hymns.title')} icon="musical-notes-outline" onPress={() => navigation.navigate('HymnList')} />,
+      headerRight: () => (
+        <HeaderButton
+          label={t('sacrament.hymns.title')}
+          icon="musical-notes-outline"
+          onPress={() => navigation.navigate('HymnList')}
+        />
+      ),
     });
   }, [navigation, t]);
 
-  if (!query.data || !seriesQuery.data) return <Screen><QueryPlaceholder query={query.data ? seriesQuery : query} /></Screen>;
+  if (!query.data || !seriesQuery.data)
+    return (
+      <Screen>
+        <QueryPlaceholder query={query.data ? seriesQuery : query} />
+      </Screen>
+    );
 
   const sacramentSeries = seriesQuery.data.filter(({ type }) => type === 'sacrament');
   const series = sacramentSeries.find(({ id }) => id === seriesId) ?? sacramentSeries[0];
@@ -51,7 +74,14 @@ export function PlannerScreen({ navigation }: ScreenProps<'SacramentPlanner'>): 
           tint="sacrament"
           title={t('sacrament.planner.noSeries.title')}
           message={t(`sacrament.planner.noSeries.${isAdmin ? 'admin' : 'member'}`)}
-          action={isAdmin ? { label: t('sacrament.planner.noSeries.action'), onPress: () => navigation.navigate('SeriesEditor', {}) } : undefined}
+          action={
+            isAdmin
+              ? {
+                  label: t('sacrament.planner.noSeries.action'),
+                  onPress: () => navigation.navigate('SeriesEditor', {}),
+                }
+              : undefined
+          }
         />
       </Screen>
     );
@@ -59,7 +89,9 @@ export function PlannerScreen({ navigation }: ScreenProps<'SacramentPlanner'>): 
 
   const today = getToday(timeZone);
   const programmes = query.data.filter((programme) => programme.seriesId === series.id);
-  const months = groupByKey(listPlannerDays(programmes, today, weekCount, timeZone), ({ date }) => dayjs.utc(date).format('MMMM YYYY'));
+  const months = groupByKey(listPlannerDays(programmes, today, weekCount, timeZone), ({ date }) =>
+    dayjs.utc(date).format('MMMM YYYY'),
+  );
   const unconfirmed = programmes.findLast((programme) => {
     const date = getProgrammeDate(programme, timeZone);
     if (date >= today || programme.kind === 'noMeeting') return false;
@@ -79,26 +111,56 @@ export function PlannerScreen({ navigation }: ScreenProps<'SacramentPlanner'>): 
       {sacramentSeries.length > 1 && (
         <ChipRow>
           {sacramentSeries.map(({ id, name }) => (
-            <Chip key={id} role="radio" label={name} isSelected={id === series.id} onPress={() => setSeriesId(id)} />
+            <Chip
+              key={id}
+              role="radio"
+              label={name}
+              isSelected={id === series.id}
+              onPress={() => setSeriesId(id)}
+            />
           ))}
         </ChipRow>
       )}
       {unconfirmed && (
         <Notice
           tint="warning"
-          message={t('sacrament.planner.unconfirmed', { date: formatInstant(unconfirmed.startsAt, timeZone, 'shortDate') })}
-          action={{ label: t('sacrament.planner.openUnconfirmed'), onPress: () => openProgramme(unconfirmed) }}
+          message={t('sacrament.planner.unconfirmed', {
+            date: formatInstant(unconfirmed.startsAt, timeZone, 'shortDate'),
+          })}
+          action={{
+            label: t('sacrament.planner.openUnconfirmed'),
+            onPress: () => openProgramme(unconfirmed),
+          }}
         />
       )}
       {[...months].map(([month, days]) => (
         <Section key={month} title={month}>
           <RowGroup role="group" aria-label={month}>
-            {days.map((day) => <PlannerRow key={day.programme?.meetingId ?? day.date} day={day} onPress={getPressHandler(day)} />)}
+            {days.map((day) => (
+              <PlannerRow
+                key={day.programme?.meetingId ?? day.date}
+                day={day}
+                onPress={getPressHandler(day)}
+              />
+            ))}
           </RowGroup>
         </Section>
       ))}
-      {weekCount < MAX_WEEK_COUNT && <Button label={t('sacrament.planner.showMore')} variant="text" onPress={() => setWeekCount(weekCount + WEEK_INCREMENT)} />}
-      {plannedDate && <PlanSundaySheet series={series} date={plannedDate} example={programmes.at(-1)} onClose={() => setPlannedDate(null)} />}
+      {weekCount < MAX_WEEK_COUNT && (
+        <Button
+          label={t('sacrament.planner.showMore')}
+          variant="text"
+          onPress={() => setWeekCount(weekCount + WEEK_INCREMENT)}
+        />
+      )}
+      {plannedDate && (
+        <PlanSundaySheet
+          series={series}
+          date={plannedDate}
+          example={programmes.at(-1)}
+          onClose={() => setPlannedDate(null)}
+        />
+      )}
     </Screen>
   );
 }

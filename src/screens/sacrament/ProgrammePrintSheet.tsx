@@ -27,7 +27,11 @@ export function ProgrammePrintSheet({ programme, onClose }: ProgrammePrintSheetP
     <PrintSheet
       title={t('sacrament.documents.title')}
       fileName={`${t(`sacrament.documents.${documentType}.name`)} ${getProgrammeDate(programme, organization.timeZone)}`}
-      renderHtml={() => (documentType === 'public' ? renderPublicProgramme(context) : renderConductingSheet(context, business ?? []))}
+      renderHtml={() =>
+        documentType === 'public'
+          ? renderPublicProgramme(context)
+          : renderConductingSheet(context, business ?? [])
+      }
       onClose={onClose}
     >
       <RowGroup role="radiogroup" aria-label={t('sacrament.documents.title')}>
@@ -43,7 +47,9 @@ export function ProgrammePrintSheet({ programme, onClose }: ProgrammePrintSheetP
           />
         ))}
       </RowGroup>
-      {documentType === 'conducting' && !business && <Notice tint="warning" message={t('sacrament.business.notLoaded')} />}
+      {documentType === 'conducting' && !business && (
+        <Notice tint="warning" message={t('sacrament.business.notLoaded')} />
+      )}
     </PrintSheet>
   );
 }

@@ -24,11 +24,22 @@ export function ProgrammeScreen({ navigation, route }: ScreenProps<'Programme'>)
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      headerRight: () => isLoaded && <HeaderButton label={t('sacrament.programme.openMeeting')} onPress={() => navigation.navigate('Meeting', { meetingId })} />,
+      headerRight: () =>
+        isLoaded && (
+          <HeaderButton
+            label={t('sacrament.programme.openMeeting')}
+            onPress={() => navigation.navigate('Meeting', { meetingId })}
+          />
+        ),
     });
   }, [navigation, isLoaded, meetingId, t]);
 
-  if (!programme) return <Screen><QueryPlaceholder query={query} /></Screen>;
+  if (!programme)
+    return (
+      <Screen>
+        <QueryPlaceholder query={query} />
+      </Screen>
+    );
 
   const weeks = programmes
     .filter(({ seriesId }) => seriesId === programme.seriesId)
@@ -36,7 +47,12 @@ export function ProgrammeScreen({ navigation, route }: ScreenProps<'Programme'>)
   const index = weeks.findIndex((week) => week.meetingId === meetingId);
   function renderArrow(direction: 'back' | 'forward', targetId: string | undefined) {
     return (
-      <IconButton icon={`chevron-${direction}`} label={t(`sacrament.programme.${direction}`)} isDisabled={!targetId} onPress={() => navigation.setParams({ meetingId: targetId })} />
+      <IconButton
+        icon={`chevron-${direction}`}
+        label={t(`sacrament.programme.${direction}`)}
+        isDisabled={!targetId}
+        onPress={() => navigation.setParams({ meetingId: targetId })}
+      />
     );
   }
 
@@ -46,10 +62,14 @@ export function ProgrammeScreen({ navigation, route }: ScreenProps<'Programme'>)
       <View style={styles.week}>
         {renderArrow('back', weeks[index - 1]?.meetingId)}
         <View style={styles.date}>
-          <Text role="heading" variant="header" align="center">{formatInstant(programme.startsAt, timeZone, 'weekdayDate')}</Text>
+          <Text role="heading" variant="header" align="center">
+            {formatInstant(programme.startsAt, timeZone, 'weekdayDate')}
+          </Text>
           {programme.kind !== 'noMeeting' && (
             <Text variant="secondary" align="center">
-              {[formatInstant(programme.startsAt, timeZone, 'time'), programme.location].filter(Boolean).join(' · ')}
+              {[formatInstant(programme.startsAt, timeZone, 'time'), programme.location]
+                .filter(Boolean)
+                .join(' · ')}
             </Text>
           )}
         </View>

@@ -33,8 +33,14 @@ export function SundayKindSheet({ programme, onClose }: SundayKindSheetProps): R
       onClose={onClose}
       footer={<Button label={t('common.save')} onPress={saveChanges} />}
     >
-      <SundayFields values={values} hasStarted={hasStarted(programme)} onChange={(added) => setChanges({ ...changes, ...added })} />
-      {hasSpeakers && values.kind !== programme.kind && <Notice tint="warning" message={t('sacrament.sunday.speakersKept')} />}
+      <SundayFields
+        values={values}
+        hasStarted={hasStarted(programme)}
+        onChange={(added) => setChanges({ ...changes, ...added })}
+      />
+      {hasSpeakers && values.kind !== programme.kind && (
+        <Notice tint="warning" message={t('sacrament.sunday.speakersKept')} />
+      )}
     </Sheet>
   );
 }

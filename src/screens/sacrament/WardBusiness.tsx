@@ -15,7 +15,13 @@ interface WardBusinessProps {
   isHiddenWhenEmpty?: boolean;
 }
 
-function BusinessSection({ programme, isHiddenWhenEmpty }: { programme: Programme; isHiddenWhenEmpty: boolean }) {
+function BusinessSection({
+  programme,
+  isHiddenWhenEmpty,
+}: {
+  programme: Programme;
+  isHiddenWhenEmpty: boolean;
+}) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isLeader, organization, timeZone } = useCurrentMember();
@@ -28,8 +34,19 @@ function BusinessSection({ programme, isHiddenWhenEmpty }: { programme: Programm
     if (isHiddenWhenEmpty) return null;
     return (
       <Section title={title}>
-        {items && <Card><Text variant="secondary">{t(isLeader ? 'sacrament.business.emptyLeader' : 'sacrament.business.emptyMember')}</Text></Card>}
-        {!items && (query.isOffline || query.error ? <Notice tint="warning" message={t('sacrament.business.notLoaded')} /> : <Skeleton rowCount={1} />)}
+        {items && (
+          <Card>
+            <Text variant="secondary">
+              {t(isLeader ? 'sacrament.business.emptyLeader' : 'sacrament.business.emptyMember')}
+            </Text>
+          </Card>
+        )}
+        {!items &&
+          (query.isOffline || query.error ? (
+            <Notice tint="warning" message={t('sacrament.business.notLoaded')} />
+          ) : (
+            <Skeleton rowCount={1} />
+          ))}
       </Section>
     );
   }
@@ -37,7 +54,10 @@ function BusinessSection({ programme, isHiddenWhenEmpty }: { programme: Programm
   const pendingItems = items.filter(({ isAnnounced }) => !isAnnounced);
   const isHeld = hasStarted(programme) || getProgrammeDate(programme, timeZone) <= getToday(timeZone);
   return (
-    <Section title={title} footnote={pendingItems.length > 0 ? t('sacrament.business.confidential') : undefined}>
+    <Section
+      title={title}
+      footnote={pendingItems.length > 0 ? t('sacrament.business.confidential') : undefined}
+    >
       <RowGroup role="group" aria-label={title}>
         {items.map(({ action, calling, isAnnounced }) => (
           <ListRow
@@ -56,15 +76,29 @@ function BusinessSection({ programme, isHiddenWhenEmpty }: { programme: Programm
         ))}
       </RowGroup>
       {isLeader && isHeld && pendingItems.length > 0 && (
-        <Button label={t('sacrament.business.confirm')} icon="checkmark-done-outline" variant="secondary" onPress={() => setIsConfirming(true)} />
+        <Button
+          label={t('sacrament.business.confirm')}
+          icon="checkmark-done-outline"
+          variant="secondary"
+          onPress={() => setIsConfirming(true)}
+        />
       )}
-      {isConfirming && <ConfirmBusinessSheet programme={programme} items={pendingItems} onClose={() => setIsConfirming(false)} />}
+      {isConfirming && (
+        <ConfirmBusinessSheet
+          programme={programme}
+          items={pendingItems}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </Section>
   );
 }
 
 /** The releases and sustainings of a sacrament meeting that this viewer may see. */
-export function WardBusiness({ meetingId, isHiddenWhenEmpty = false }: WardBusinessProps): ReactElement | null {
+export function WardBusiness({
+  meetingId,
+  isHiddenWhenEmpty = false,
+}: WardBusinessProps): ReactElement | null {
   const programme = useProgramme(meetingId).data;
   if (!programme || programme.kind === 'noMeeting') return null;
   return <BusinessSection programme={programme} isHiddenWhenEmpty={isHiddenWhenEmpty} />;

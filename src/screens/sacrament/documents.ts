@@ -1,7 +1,15 @@
 import type { BusinessItem } from '../../lib/callings/wardBusiness';
 import { formatInstant } from '../../lib/dates';
 import { type Html, html, renderDocument } from '../../lib/printing/html';
-import { formatHymn, getAssigneeId, getPartRule, isPartOpen, listActiveParts, type Part, type Programme } from '../../lib/sacrament/programme';
+import {
+  formatHymn,
+  getAssigneeId,
+  getPartRule,
+  isPartOpen,
+  listActiveParts,
+  type Part,
+  type Programme,
+} from '../../lib/sacrament/programme';
 import { i18n } from '../../locales';
 import { lightTheme } from '../../theme';
 import { getPartLabel, type UnitType } from './labels';
@@ -43,14 +51,25 @@ function renderPartValue(part: Part, { getMemberName }: DocumentContext): Html {
   ${part.topic && html`<p class="secondary"><bdi>${part.topic}</bdi></p>`}`;
 }
 
-function renderPage({ programme, organization }: DocumentContext, title: string, body: Html, styles: string): string {
+function renderPage(
+  { programme, organization }: DocumentContext,
+  title: string,
+  body: Html,
+  styles: string,
+): string {
   const { startsAt, location, theme, kind } = programme;
   const { timeZone } = organization;
   const heading = [kind === 'fast' && i18n.t('sacrament.kinds.fast.name'), theme].filter(Boolean).join(': ');
   return renderDocument({
     organizationName: organization.name,
     title,
-    subtitle: [formatInstant(startsAt, timeZone, 'fullDate'), formatInstant(startsAt, timeZone, 'time'), location].filter(Boolean).join(' · '),
+    subtitle: [
+      formatInstant(startsAt, timeZone, 'fullDate'),
+      formatInstant(startsAt, timeZone, 'time'),
+      location,
+    ]
+      .filter(Boolean)
+      .join(' · '),
     body: html`${heading && html`<p class="theme" dir="auto">${heading}</p>`}${body}`,
     styles,
   });
@@ -63,13 +82,23 @@ export function renderPublicProgramme(context: DocumentContext): string {
   const rows = parts.map((part) => {
     const label = getPartLabel(part, context.organization.unitType);
     const { person, hasHymn, isKindSpecific } = getPartRule(part);
-    const hasValue = Boolean(getAssigneeId(part) ?? part.hymnNumber ?? (part.hymnTitle || (!person && part.topic)));
+    const hasValue = Boolean(
+      getAssigneeId(part) ?? part.hymnNumber ?? (part.hymnTitle || (!person && part.topic)),
+    );
     const hasSlot = Boolean(person ?? hasHymn);
     if (part.kind === 'wardBusiness' || (isKindSpecific && hasSlot && !hasValue)) return null;
-    if (!hasSlot && !hasValue) return html`<tr><td class="centered" colspan="2" dir="auto">${label}</td></tr>`;
-    return html`<tr><td class="label">${label}</td><td class="value">${renderPartValue(part, context)}</td></tr>`;
+    if (!hasSlot && !hasValue)
+      return html`<tr>
+        <td class="centered" colspan="2" dir="auto">${label}</td>
+      </tr>`;
+    return html`<tr>
+      <td class="label">${label}</td>
+      <td class="value">${renderPartValue(part, context)}</td>
+    </tr>`;
   });
-  const body = html`<table>${rows}</table>
+  const body = html`<table>
+      ${rows}
+    </table>
     ${announcements.length > 0 && html`<h2>${i18n.t('sacrament.parts.announcements')}</h2>`}
     ${announcements.map(({ notes }) => html`<p class="multiline" dir="auto">${notes}</p>`)}`;
   return renderPage(context, context.programme.title, body, PUBLIC_STYLES);
@@ -80,7 +109,15 @@ function renderBusiness(business: readonly BusinessItem[]): Html[] {
     const items = business.filter((item) => item.action === action);
     if (items.length === 0) return [];
     return html`<p><strong>${i18n.t(`sacrament.business.${action}`)}</strong></p>
-      <ul>${items.map(({ calling }) => html`<li><strong><bdi>${calling.memberName}</bdi></strong>, <bdi>${calling.position}</bdi></li>`)}</ul>
+      <ul>
+        ${items.map(
+          ({ calling }) =>
+            html`<li>
+              <strong><bdi>${calling.memberName}</bdi></strong
+              >, <bdi>${calling.position}</bdi>
+            </li>`,
+        )}
+      </ul>
       <p class="prompt">${i18n.t(`sacrament.documents.prompt.${action}`)}</p>`;
   });
 }
@@ -90,18 +127,21 @@ export function renderConductingSheet(context: DocumentContext, business: readon
   const parts = listActiveParts(programme);
   const businessPart = parts.find(({ kind }) => kind === 'wardBusiness');
   const rows = parts.map(
-    (part) => html`<tr class="${part === businessPart && 'business'}">
-      <td class="label">${getPartLabel(part, organization.unitType)}</td>
-      <td>
-        ${isPartOpen(part) && html`<span class="blank"></span>`} ${renderPartValue(part, context)}
-        ${part === businessPart && renderBusiness(business)}
-        ${part.notes && html`<p class="multiline" dir="auto">${part.notes}</p>`}
-      </td>
-      <td class="time">${i18n.t('sacrament.documents.minutes', { count: part.minutes })}</td>
-    </tr>`,
+    (part) =>
+      html`<tr class="${part === businessPart && 'business'}">
+        <td class="label">${getPartLabel(part, organization.unitType)}</td>
+        <td>
+          ${isPartOpen(part) && html`<span class="blank"></span>`} ${renderPartValue(part, context)}
+          ${part === businessPart && renderBusiness(business)}
+          ${part.notes && html`<p class="multiline" dir="auto">${part.notes}</p>`}
+        </td>
+        <td class="time">${i18n.t('sacrament.documents.minutes', { count: part.minutes })}</td>
+      </tr>`,
   );
   const body = html`${business.some(({ isAnnounced }) => !isAnnounced) && html`<p class="confidential">${i18n.t('sacrament.documents.confidential')}</p>`}
-    <table>${rows}</table>
+    <table>
+      ${rows}
+    </table>
     ${!businessPart && renderBusiness(business)}`;
   return renderPage(context, i18n.t('sacrament.documents.conducting.name'), body, CONDUCTING_STYLES);
 }

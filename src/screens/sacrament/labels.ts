@@ -32,7 +32,9 @@ export function formatUsage(
 ): string {
   const { lastDate, nextDate } = usage ?? {};
   return [
-    lastDate ? i18n.t(`sacrament.usage.${activity}.last`, { date: formatDate(lastDate, 'date') }) : i18n.t(`sacrament.usage.${activity}.never`),
+    lastDate
+      ? i18n.t(`sacrament.usage.${activity}.last`, { date: formatDate(lastDate, 'date') })
+      : i18n.t(`sacrament.usage.${activity}.never`),
     nextDate && i18n.t('sacrament.usage.next', { date: formatDate(nextDate, 'shortDate') }),
   ]
     .filter(Boolean)

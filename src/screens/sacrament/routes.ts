@@ -12,7 +12,17 @@ declare module '../../navigation/types' {
 }
 
 export const sacramentRoutes: RouteDefinition[] = [
-  { name: 'SacramentPlanner', component: PlannerScreen, titleKey: 'sacrament.planner.title', path: 'planner' },
-  { name: 'Programme', component: ProgrammeScreen, titleKey: 'sacrament.programme.title', path: 'programmes/:meetingId' },
+  {
+    name: 'SacramentPlanner',
+    component: PlannerScreen,
+    titleKey: 'sacrament.planner.title',
+    path: 'planner',
+  },
+  {
+    name: 'Programme',
+    component: ProgrammeScreen,
+    titleKey: 'sacrament.programme.title',
+    path: 'programmes/:meetingId',
+  },
   { name: 'HymnList', component: HymnListScreen, titleKey: 'sacrament.hymns.title', path: 'hymns' },
 ];
