@@ -1,11 +1,14 @@
 import { createSignIn } from '../../src/lib/services/native/signIn';
 import type { AppConfig, Services } from '../../src/lib/services/types';
+import { audioFiles } from './audioFiles';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { calendar } from './calendar';
 import { documents } from './documents';
 import { createLocalStorageStore } from './localStorageStore';
+import { microphone } from './microphone';
 import { network } from './network';
 import { createNotifications } from './notifications';
+import { playback } from './playback';
 import { printing } from './printing';
 import { sharing } from './sharing';
 
@@ -24,6 +27,9 @@ export function createBrowserServices(config: AppConfig): Services {
     printing,
     documents,
     calendar,
+    microphone,
+    audioFiles,
+    playback,
     notifications: createNotifications(),
     systemSettings: { open: async () => window.alert('On a phone, this opens the system settings.') },
     deviceLock: {

@@ -8,7 +8,7 @@ export function createNotifications(): NotificationService {
   const listeners = new Set<(url: string) => void>();
   let timers: number[] = [];
 
-  function showReminder({ id, title, body, url }: Reminder) {
+  function showReminder({ id, title, body, url }: Omit<Reminder, 'fireAt'>) {
     const notification = new Notification(title, { body, tag: id });
     notification.addEventListener('click', () => listeners.forEach((listener) => listener(url)));
   }
@@ -25,6 +25,7 @@ export function createNotifications(): NotificationService {
           : [];
       });
     },
+    show: async (notification) => showReminder(notification),
     subscribeToOpen(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);

@@ -12,6 +12,7 @@ import type {
   Services,
   TextFile,
 } from '../lib/services/types';
+import { createFakeAudioServices } from './createFakeAudioServices';
 
 let uuidCount = 0;
 
@@ -55,6 +56,7 @@ function createFakeNotifications() {
   return {
     requestPermission: jest.fn(async () => true),
     replaceScheduled: jest.fn(async (_reminders: Reminder[]) => {}),
+    show: jest.fn(async (_notification: Omit<Reminder, 'fireAt'>) => {}),
     subscribeToOpen(listener: (url: string) => void) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
@@ -111,6 +113,7 @@ export function createFakeServices() {
     },
     crashReporter: { start: jest.fn(), reportError: jest.fn((_error: unknown) => {}) },
     splashScreen: { hide: jest.fn() },
+    ...createFakeAudioServices(),
   } satisfies Services;
 }
 

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { AudioFileService, MicrophoneService, PlaybackService } from './audioTypes';
+
 export type Unsubscribe = () => void;
 
 export interface AppConfig {
@@ -143,6 +145,8 @@ export interface NotificationService {
   requestPermission(): Promise<boolean>;
   /** Cancels every scheduled reminder, then schedules the earliest 64 future ones. */
   replaceScheduled(reminders: Reminder[]): Promise<void>;
+  /** Shows a notification at once, if the user allows them. */
+  show(notification: Omit<Reminder, 'fireAt'>): Promise<void>;
   /** Reports each tapped notification once, including the one that launched the app. */
   subscribeToOpen(listener: (url: string) => void): Unsubscribe;
 }
@@ -186,4 +190,7 @@ export interface Services {
   deviceLock: DeviceLockService;
   crashReporter: CrashReporterService;
   splashScreen: SplashScreenService;
+  microphone: MicrophoneService;
+  audioFiles: AudioFileService;
+  playback: PlaybackService;
 }

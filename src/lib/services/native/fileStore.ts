@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { encodeHex } from '../encodeHex';
+
 /**
  * A write passes through these extensions in order, because moving over an existing file is not
  * atomic: it deletes the destination first. A process killed at any step leaves either the old
@@ -13,8 +15,7 @@ function getDirectory() {
 
 /** File names are hexadecimal, so that any key is valid and case-insensitive volumes keep keys apart. */
 function getFile(key: string, extension: (typeof EXTENSIONS)[number]) {
-  const bytes = new TextEncoder().encode(key);
-  const hexKey = Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
+  const hexKey = encodeHex(new TextEncoder().encode(key));
   return new File(getDirectory(), `${hexKey}.${extension}`);
 }
 

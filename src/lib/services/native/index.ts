@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 
 import type { Services } from '../types';
 import { AndroidDatePicker } from './AndroidDatePicker';
+import { audioFiles } from './audioFiles';
 import { calendar } from './calendar';
 import { readBuildConfig } from './config';
 import { createCrashReporter } from './crashReporter';
@@ -11,8 +12,10 @@ import { createHaptics } from './haptics';
 import { ids } from './ids';
 import { IosDatePicker } from './IosDatePicker';
 import { keepAwake } from './keepAwake';
+import { microphone } from './microphone';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
+import { playback } from './playback';
 import { printing } from './printing';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
@@ -45,4 +48,7 @@ export const nativeServices: Services = {
   deviceLock,
   crashReporter: createCrashReporter(sentryDsn),
   splashScreen: createSplashScreen(),
+  microphone,
+  audioFiles,
+  playback,
 };

@@ -2,8 +2,8 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { i18n } from '../../../locales';
+import { createTaskQueue } from '../../createTaskQueue';
 import type { NotificationService, Reminder } from '../types';
-import { createTaskQueue } from './createTaskQueue';
 
 const CHANNEL_ID = 'reminders';
 
@@ -37,6 +37,16 @@ async function replaceScheduled(reminders: Reminder[]) {
       identifier: id,
       content: { title, body, data: { url }, sound: true },
       trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: fireAt, channelId: CHANNEL_ID },
+    });
+  }
+}
+
+async function showNotification({ id, title, body, url }: Omit<Reminder, 'fireAt'>) {
+  if ((await Notifications.getPermissionsAsync()).granted) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, data: { url }, sound: true },
+      trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
     });
   }
 }
@@ -83,6 +93,7 @@ export function createNotifications(): NotificationService {
       return (await Notifications.requestPermissionsAsync()).granted;
     },
     replaceScheduled: (reminders) => enqueue(() => replaceScheduled(reminders)),
+    show: showNotification,
     subscribeToOpen,
   };
 }

@@ -1,7 +1,7 @@
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
 
 import type { SecureStoreService, StorageService } from '../types';
-import { createTaskQueue } from './createTaskQueue';
+import { createTaskQueue } from '../../createTaskQueue';
 import { fileStore } from './fileStore';
 
 const ENCRYPTION_KEY_NAME = 'storageEncryptionKey';
