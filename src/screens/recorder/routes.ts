@@ -1,4 +1,6 @@
 import type { RouteDefinition } from '../../navigation/types';
+import { ProcessingScreen } from './ProcessingScreen';
+import { RecorderScreen } from './RecorderScreen';
 
 declare module '../../navigation/types' {
   interface RouteParams {
@@ -7,4 +9,17 @@ declare module '../../navigation/types' {
   }
 }
 
-export const recorderRoutes: RouteDefinition[] = [];
+export const recorderRoutes: RouteDefinition[] = [
+  {
+    name: 'Recorder',
+    component: RecorderScreen,
+    titleKey: 'recorder.title',
+    path: 'meetings/:meetingId/recorder',
+  },
+  {
+    name: 'Processing',
+    component: ProcessingScreen,
+    titleKey: 'recorder.processing.title',
+    path: 'meetings/:meetingId/processing',
+  },
+];

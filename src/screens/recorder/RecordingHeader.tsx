@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconCircle, Text } from '../../components';
+import { useCurrentMember } from '../../lib/api/me';
+import { useGetMemberName } from '../../lib/api/members';
+import { formatDuration, formatInstant } from '../../lib/dates';
+import { spacing, type TintName } from '../../theme';
+
+interface RecordingHeaderProps {
+  startedAt: string;
+  startedBy?: string;
+  durationSec: number;
+  tint?: TintName;
+  /** A control after the text. */
+  children?: ReactNode;
+}
+
+export function RecordingHeader({
+  startedAt,
+  startedBy,
+  durationSec,
+  tint,
+  children,
+}: RecordingHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { timeZone } = useCurrentMember();
+  const name = useGetMemberName()(startedBy);
+  const details = [durationSec > 0 && formatDuration(durationSec), name].filter(Boolean).join(' · ');
+
+  return (
+    <View style={styles.header}>
+      <IconCircle icon="mic-outline" tint={tint} />
+      <View style={styles.text}>
+        <Text variant="title">
+          {t('recorder.processing.recordingTitle', { time: formatInstant(startedAt, timeZone, 'time') })}
+        </Text>
+        {details ? <Text variant="secondary">{details}</Text> : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});
