@@ -26,9 +26,17 @@ export function getResultKey({ kind, sourceId, startSec }: Omit<SearchResult, 's
 
 /** The first results of every group. Search terms and snippets stay off the phone's storage. */
 export function useSearch(text: string): QueryState<SearchResults> {
-  return useApiQuery('GET /search', { query: { q: text } }, { isPersisted: false, keepsPreviousData: true, staleTimeMs: 0 });
+  return useApiQuery(
+    'GET /search',
+    { query: { q: text } },
+    { isPersisted: false, keepsPreviousData: true, staleTimeMs: 0 },
+  );
 }
 
 export function useSearchPage(text: string, kind: SearchKind, offset: number): QueryState<SearchResults> {
-  return useApiQuery('GET /search', { query: { q: text, kind, offset, limit: NEXT_PAGE_SIZE } }, { isPersisted: false });
+  return useApiQuery(
+    'GET /search',
+    { query: { q: text, kind, offset, limit: NEXT_PAGE_SIZE } },
+    { isPersisted: false },
+  );
 }

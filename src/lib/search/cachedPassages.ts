@@ -28,37 +28,51 @@ function buildResult(kind: SearchKind, sourceId: string, meeting?: CachedMeeting
 function listMeetingPassages(meeting: CachedMeeting): Passage[] {
   const minutesText = meeting.status === 'approved' ? (meeting.minutesText ?? '') : '';
   const result = buildResult('meeting', meeting.id, meeting);
-  return [meeting.title, ...(minutesText.match(SENTENCE_PATTERN) ?? [])].map((text) => ({ text: text.trim(), result }));
+  return [meeting.title, ...(minutesText.match(SENTENCE_PATTERN) ?? [])].map((text) => ({
+    text: text.trim(),
+    result,
+  }));
 }
 
 function listDecisionPassages(queryClient: QueryClient, meetings: CachedMeeting[]): Passage[] {
-  return listCachedResponses(queryClient, 'GET /meetings/{meeting_id}/draft-entries').flatMap(({ value, request }) => {
-    const meeting = meetings.find(({ id }) => id === request.path.meeting_id);
-    if (!value || meeting?.status !== 'approved') return [];
-    return value
-      .filter(({ kind, review }) => kind === 'decision' && (review === 'accepted' || review === 'edited'))
-      .map(({ id, text }) => ({ text, result: buildResult('decision', id, meeting) }));
-  });
+  return listCachedResponses(queryClient, 'GET /meetings/{meeting_id}/draft-entries').flatMap(
+    ({ value, request }) => {
+      const meeting = meetings.find(({ id }) => id === request.path.meeting_id);
+      if (!value || meeting?.status !== 'approved') return [];
+      return value
+        .filter(({ kind, review }) => kind === 'decision' && (review === 'accepted' || review === 'edited'))
+        .map(({ id, text }) => ({ text, result: buildResult('decision', id, meeting) }));
+    },
+  );
 }
 
 function listTranscriptPassages(queryClient: QueryClient, meetings: CachedMeeting[]): Passage[] {
-  return listCachedResponses(queryClient, 'GET /meetings/{meeting_id}/transcripts').flatMap(({ value, request }) => {
-    const meeting = meetings.find(({ id }) => id === request.path.meeting_id);
-    if (!value || !meeting) return [];
-    return value.flatMap(({ recordingId, segments }) =>
-      segments.map(({ text, startSec }) => ({
-        text,
-        result: { ...buildResult('transcript', recordingId, meeting), startSec },
-      })),
-    );
-  });
+  return listCachedResponses(queryClient, 'GET /meetings/{meeting_id}/transcripts').flatMap(
+    ({ value, request }) => {
+      const meeting = meetings.find(({ id }) => id === request.path.meeting_id);
+      if (!value || !meeting) return [];
+      return value.flatMap(({ recordingId, segments }) =>
+        segments.map(({ text, startSec }) => ({
+          text,
+          result: { ...buildResult('transcript', recordingId, meeting), startSec },
+        })),
+      );
+    },
+  );
 }
 
 function buildActionItemPassage(item: ActionItem): Passage {
   const { meetingId, meetingTitle, meetingStartsAt, assigneeId, status } = item;
   return {
     text: item.title,
-    result: { ...buildResult('actionItem', item.id), meetingId, meetingTitle, meetingStartsAt, assigneeId, status },
+    result: {
+      ...buildResult('actionItem', item.id),
+      meetingId,
+      meetingTitle,
+      meetingStartsAt,
+      assigneeId,
+      status,
+    },
   };
 }
 

@@ -9,7 +9,12 @@ const MEETING_REQUEST = { path: { meeting_id: 'meeting-1' } };
 
 function createCache(status: string) {
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
-  const meeting = { id: 'meeting-1', title: 'Ward Council', status, minutesText: 'We met. The boiler failed.' };
+  const meeting = {
+    id: 'meeting-1',
+    title: 'Ward Council',
+    status,
+    minutesText: 'We met. The boiler failed.',
+  };
   const entries = [
     { id: 'kept', kind: 'decision', review: 'accepted', text: 'Replace the boiler' },
     { id: 'rejected', kind: 'decision', review: 'rejected', text: 'Repair the boiler' },
@@ -34,7 +39,10 @@ function listHighlights({ snippet: { text, highlights } }: SearchResult) {
 }
 
 test('finds the minutes and kept decisions of an approved meeting', () => {
-  expect(listSnippets(createCache('approved'), 'boiler')).toEqual(['The boiler failed.', 'Replace the boiler']);
+  expect(listSnippets(createCache('approved'), 'boiler')).toEqual([
+    'The boiler failed.',
+    'Replace the boiler',
+  ]);
 });
 
 test('finds no minutes or decisions before approval', () => {
@@ -48,7 +56,9 @@ test('finds nothing of a meeting that the server has since refused', () => {
 });
 
 test('requires every word, in any order, ignoring accents', () => {
-  expect(searchTitles(['Call José Núñez', 'Call Ruth'], 'nunez call').map(listHighlights)).toEqual([['Call', 'Núñez']]);
+  expect(searchTitles(['Call José Núñez', 'Call Ruth'], 'nunez call').map(listHighlights)).toEqual([
+    ['Call', 'Núñez'],
+  ]);
 });
 
 test('ranks an exact match above a near one', () => {

@@ -9,7 +9,10 @@ const MATCH_THRESHOLD = 0.2;
 const LEADING_CONTEXT_LENGTH = 60;
 const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
 
-function buildSnippet({ item: { text }, matches = [] }: FuseResult<Passage>, words: string[]): SearchResult['snippet'] {
+function buildSnippet(
+  { item: { text }, matches = [] }: FuseResult<Passage>,
+  words: string[],
+): SearchResult['snippet'] {
   // Fuse also reports single letters that a word shares with the text.
   const minLength = Math.max(2, Math.min(...words.map(({ length }) => length)) - 1);
   const ranges = matches

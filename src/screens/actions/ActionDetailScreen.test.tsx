@@ -63,7 +63,10 @@ test('cancelling shows the status and the reason before they are sent', async ()
 });
 
 test('a new comment shows although the earlier ones could not be loaded', async () => {
-  await renderDetail({ commentCount: 2 }, { handlers: { 'GET /comments': createErrorHandler(503, 'unavailable') } });
+  await renderDetail(
+    { commentCount: 2 },
+    { handlers: { 'GET /comments': createErrorHandler(503, 'unavailable') } },
+  );
   await pressButton('Add a comment');
   await fireEvent.changeText(screen.getByLabelText('Comment'), 'Left a message');
   await pressButton('Post');
@@ -80,7 +83,10 @@ test('an author deletes their comment after confirming', async () => {
     isCancellation: false,
     createdAt: '2027-01-04T15:00:00Z',
   };
-  await renderDetail({ commentCount: 1 }, { handlers: { 'GET /comments': { items: [comment], nextCursor: null } } });
+  await renderDetail(
+    { commentCount: 1 },
+    { handlers: { 'GET /comments': { items: [comment], nextCursor: null } } },
+  );
   await pressButton('Edit your comment');
   await pressButton('Delete comment');
   await pressButton('Delete');
@@ -88,7 +94,10 @@ test('an author deletes their comment after confirming', async () => {
 });
 
 test('the assigner shares an item with someone who has no account', async () => {
-  const members = [buildMember(), buildMember({ id: 'member-don', displayName: 'Don Whitaker', hasAccount: false })];
+  const members = [
+    buildMember(),
+    buildMember({ id: 'member-don', displayName: 'Don Whitaker', hasAccount: false }),
+  ];
   const { services } = await renderDetail(
     { assigneeId: 'member-don', assignedBy: CURRENT_MEMBER_ID, dueDate: '2027-01-17' },
     { handlers: { 'GET /members': members } },
@@ -100,6 +109,9 @@ test('the assigner shares an item with someone who has no account', async () => 
 });
 
 test('a hidden item says who may see it', async () => {
-  await renderDetail({}, { handlers: { 'GET /action-items/{action_item_id}': createErrorHandler(403, 'not_visible') } });
+  await renderDetail(
+    {},
+    { handlers: { 'GET /action-items/{action_item_id}': createErrorHandler(403, 'not_visible') } },
+  );
   expect(await screen.findByText(/only for its assignee/)).toBeOnTheScreen();
 });

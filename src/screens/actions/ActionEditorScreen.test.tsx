@@ -15,12 +15,21 @@ async function pressButton(name: string | RegExp) {
 }
 
 test('creates an item for the member, linked to the meeting it was opened from', async () => {
-  const { getQueuedMutations } = await renderScreen(ActionEditorScreen, { params: { meetingId: 'meeting-1' } });
+  const { getQueuedMutations } = await renderScreen(ActionEditorScreen, {
+    params: { meetingId: 'meeting-1' },
+  });
   await fireEvent.changeText(screen.getByLabelText('What needs to be done?'), ' Order chairs ');
   await pressButton('Tomorrow');
   await pressButton('Save');
   expect(getQueuedMutations()).toMatchObject([
-    { body: { title: 'Order chairs', assigneeId: CURRENT_MEMBER_ID, meetingId: 'meeting-1', dueDate: getDateFromToday(1) } },
+    {
+      body: {
+        title: 'Order chairs',
+        assigneeId: CURRENT_MEMBER_ID,
+        meetingId: 'meeting-1',
+        dueDate: getDateFromToday(1),
+      },
+    },
   ]);
 });
 

@@ -16,13 +16,25 @@ async function completeItem() {
 }
 
 test('groups the items by due date', async () => {
-  await renderList([30, -2, 3].map((dayCount) => buildActionItem({ id: `${dayCount}`, dueDate: getDateFromToday(dayCount) })));
+  await renderList(
+    [30, -2, 3].map((dayCount) =>
+      buildActionItem({ id: `${dayCount}`, dueDate: getDateFromToday(dayCount) }),
+    ),
+  );
   await screen.findByText('2 days overdue');
-  expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual(['Overdue', 'This week', 'Later']);
+  expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual([
+    'Overdue',
+    'This week',
+    'Later',
+  ]);
 });
 
 test('counts the unfinished items of each scope', async () => {
-  const delegated = buildActionItem({ id: 'delegated', assigneeId: OTHER_MEMBER_ID, assignedBy: CURRENT_MEMBER_ID });
+  const delegated = buildActionItem({
+    id: 'delegated',
+    assigneeId: OTHER_MEMBER_ID,
+    assignedBy: CURRENT_MEMBER_ID,
+  });
   await renderList([buildActionItem(), delegated, buildActionItem({ id: 'done', status: 'done' })]);
   for (const name of ['Mine 1', 'Assigned by me 1', 'All 2']) {
     expect(await screen.findByRole('tab', { name })).toBeOnTheScreen();
@@ -50,7 +62,10 @@ test('undo restores the previous status', async () => {
   const { getQueuedMutations } = await renderList([buildActionItem({ status: 'inProgress' })]);
   await completeItem();
   await fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
-  expect(getQueuedMutations()).toMatchObject([{ body: { status: 'done' } }, { body: { status: 'inProgress' } }]);
+  expect(getQueuedMutations()).toMatchObject([
+    { body: { status: 'done' } },
+    { body: { status: 'inProgress' } },
+  ]);
 });
 
 test('the In progress filter reads every page of unfinished items', async () => {
@@ -58,7 +73,9 @@ test('the In progress filter reads every page of unfinished items', async () => 
   await renderScreen(ActionListScreen, {
     handlers: {
       'GET /action-items': ({ query }) =>
-        query.cursor ? { items: [started], nextCursor: null } : { items: [buildActionItem()], nextCursor: 'next' },
+        query.cursor
+          ? { items: [started], nextCursor: null }
+          : { items: [buildActionItem()], nextCursor: 'next' },
     },
   });
   await fireEvent.press(await screen.findByRole('radio', { name: /^In progress/ }));
@@ -66,6 +83,8 @@ test('the In progress filter reads every page of unfinished items', async () => 
 });
 
 test('a failed load offers Retry', async () => {
-  await renderScreen(ActionListScreen, { handlers: { 'GET /action-items': createErrorHandler(503, 'unavailable') } });
+  await renderScreen(ActionListScreen, {
+    handlers: { 'GET /action-items': createErrorHandler(503, 'unavailable') },
+  });
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });

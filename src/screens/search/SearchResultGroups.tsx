@@ -30,7 +30,14 @@ export function SearchResultGroups({ results, query, emptyMessage }: SearchResul
   const groups = SEARCH_GROUPS.filter(({ name }) => results[name].items.length > 0);
 
   if (groups.length === 0) {
-    return <EmptyState icon="search-outline" tint="neutral" title={t('search.noResults', { query })} message={emptyMessage} />;
+    return (
+      <EmptyState
+        icon="search-outline"
+        tint="neutral"
+        title={t('search.noResults', { query })}
+        message={emptyMessage}
+      />
+    );
   }
   return (
     <>
@@ -59,7 +66,9 @@ function ResultPage({ page, group, query, offset }: PageProps & { page: Schemas[
           <SearchResultRow result={result} query={query} />
         </RowGroupItem>
       ))}
-      {page.hasMore && isExpanded && <NextResultPage group={group} query={query} offset={offset + page.items.length} />}
+      {page.hasMore && isExpanded && (
+        <NextResultPage group={group} query={query} offset={offset + page.items.length} />
+      )}
       {page.hasMore && !isExpanded && <ShowMoreRow group={group} onPress={() => setIsExpanded(true)} />}
     </>
   );

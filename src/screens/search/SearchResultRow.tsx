@@ -25,12 +25,17 @@ export function SearchResultRow({ result, query }: { result: SearchResult; query
   const { kind, sourceId, snippet, meetingId, meetingTitle, meetingStartsAt, startSec, status } = result;
   const date = meetingStartsAt ? formatInstant(meetingStartsAt, timeZone, 'date') : undefined;
   const snippetText = (
-    <HighlightedText variant={kind === 'meeting' ? 'secondary' : 'body'} text={snippet.text} ranges={snippet.highlights} />
+    <HighlightedText
+      variant={kind === 'meeting' ? 'secondary' : 'body'}
+      text={snippet.text}
+      ranges={snippet.highlights}
+    />
   );
 
   function openSource() {
     if (kind === 'actionItem') navigation.navigate('ActionDetail', { actionItemId: sourceId });
-    else if (meetingId && startSec !== null) navigation.navigate('Transcript', { meetingId, recordingId: sourceId, startSec });
+    else if (meetingId && startSec !== null)
+      navigation.navigate('Transcript', { meetingId, recordingId: sourceId, startSec });
     else if (meetingId) navigation.navigate('Meeting', { meetingId });
   }
 
@@ -46,8 +51,15 @@ export function SearchResultRow({ result, query }: { result: SearchResult; query
     );
   }
   return (
-    <ListRow {...KIND_STYLES[kind]} overline={date && `${meetingTitle} · ${date}`} title={snippetText} onPress={openSource}>
-      {startSec !== null && <Pill icon="time-outline" label={t('search.moment', { time: formatDuration(startSec) })} />}
+    <ListRow
+      {...KIND_STYLES[kind]}
+      overline={date && `${meetingTitle} · ${date}`}
+      title={snippetText}
+      onPress={openSource}
+    >
+      {startSec !== null && (
+        <Pill icon="time-outline" label={t('search.moment', { time: formatDuration(startSec) })} />
+      )}
       {status && <StatusPill status={status} />}
       {assigneeName && <PersonChip name={assigneeName} />}
     </ListRow>

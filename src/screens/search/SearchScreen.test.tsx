@@ -18,7 +18,12 @@ function buildTranscriptResults(text: string, { startSec = 95, hasMore = false }
     assigneeId: null,
     status: null,
   };
-  return { meetings: emptyGroup, decisions: emptyGroup, actionItems: emptyGroup, transcripts: { items: [result], hasMore } };
+  return {
+    meetings: emptyGroup,
+    decisions: emptyGroup,
+    actionItems: emptyGroup,
+    transcripts: { items: [result], hasMore },
+  };
 }
 
 async function renderSearch(handler: FakeHandlers['GET /search']) {
@@ -34,7 +39,11 @@ function typeQuery(text: string) {
 test('a transcript result opens at its moment', async () => {
   const { onNavigate } = await renderSearch(buildTranscriptResults('The boiler failed.'));
   await fireEvent.press(await screen.findByText('At 1:35'));
-  expect(onNavigate).toHaveBeenCalledWith('Transcript', { meetingId: 'meeting-1', recordingId: 'recording-1', startSec: 95 });
+  expect(onNavigate).toHaveBeenCalledWith('Transcript', {
+    meetingId: 'meeting-1',
+    recordingId: 'recording-1',
+    startSec: 95,
+  });
 });
 
 test('Show more appends the next page of its group', async () => {

@@ -23,7 +23,14 @@ export function SearchScreen(): ReactElement {
 
   return (
     <Screen
-      toolbar={<SearchField value={text} onChangeText={setText} placeholder={t('search.placeholder')} maxLength={MAX_QUERY_LENGTH} />}
+      toolbar={
+        <SearchField
+          value={text}
+          onChangeText={setText}
+          placeholder={t('search.placeholder')}
+          maxLength={MAX_QUERY_LENGTH}
+        />
+      }
     >
       {query.length < MIN_QUERY_LENGTH ? <SearchGuide /> : <ServerResults query={query} />}
     </Screen>
@@ -36,7 +43,12 @@ function SearchGuide() {
     <Section title={t('search.guide.title')} footnote={t('search.guide.footnote')}>
       <RowGroup>
         {SEARCH_GROUPS.map(({ kind, name }) => (
-          <ListRow key={name} {...KIND_STYLES[kind]} title={t(`search.groups.${name}`)} subtitle={t(`search.guide.${name}`)} />
+          <ListRow
+            key={name}
+            {...KIND_STYLES[kind]}
+            title={t(`search.groups.${name}`)}
+            subtitle={t(`search.guide.${name}`)}
+          />
         ))}
       </RowGroup>
     </Section>
@@ -74,5 +86,7 @@ function ServerResults({ query }: { query: string }) {
 function CachedResults({ query }: { query: string }) {
   const { t } = useTranslation();
   const results = useCachedSearch(query);
-  return <SearchResultGroups results={results} query={query} emptyMessage={t('search.noCachedResultsHint')} />;
+  return (
+    <SearchResultGroups results={results} query={query} emptyMessage={t('search.noCachedResultsHint')} />
+  );
 }
