@@ -24,7 +24,8 @@ async function renderReminders() {
 }
 
 async function toggleReminders() {
-  await fireEvent.press(screen.getByRole('switch', { name: /Reminders on this phone/ }));
+  const toggle = screen.getByRole('switch', { name: 'Reminders on this phone' });
+  await fireEvent(toggle, 'valueChange', !toggle.props.value);
 }
 
 test('nothing is scheduled or asked before opting in', async () => {
