@@ -8,7 +8,7 @@ from datetime import date, timedelta
 from dateutil.relativedelta import SA, relativedelta
 
 from councilbook.drafting.vocabulary import MONTHS, WEEKDAYS
-from councilbook.drafting.words import join_alternatives
+from councilbook.drafting.words import compile_phrases, join_alternatives
 
 ORDINALS = """
     first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth
@@ -32,6 +32,10 @@ PHRASE_END = r"(?=\s*(?:$|[^\w\s-])| (?:and|so|at|if|or|then|to|for|please|i|we|
 NOT_A_DAY_NAME = r"(?!'s| school| best| lesson| class| meeting| dress)"
 DEADLINE_PREPOSITION = join_alternatives("by, before, no later than, due, until, till")
 PREPOSITION = rf"(?:(?P<deadline>{DEADLINE_PREPOSITION}) |(?P<event>for|about|of|from|to) |on )?"
+# "Print the programs for Sunday" is due on Sunday; "book the hall for Sunday" is not.
+PREPARATION_VERB = compile_phrases(
+    "make, print, prepare, bring, bake, write, together, ready, done, has, have, got"
+)
 EXCLUDED_PREFIX = re.compile(r"\b(?:last|every|each|since|past|fast|fifth|first|third|easter|was|were) $")
 
 
@@ -114,7 +118,7 @@ RESOLVER_BY_PHRASE: dict[str, Resolver] = {
     rf"tomorrow{TIME_OF_DAY}|(?:first thing )?in the morning": lambda _, day: day + timedelta(days=1),
     rf"(?:this coming |this |next )?{WEEKDAY}{NOT_A_DAY_NAME}{TIME_OF_DAY}": resolve_weekday,
     r"(?:later )?today|tonight|this (?:afternoon|evening)|(?:the )?end of the day": lambda _, day: day,
-    r"(?:right )?after (?:church|this meeting|the meeting|the block)": lambda _, day: day,
+    r"(?:right )?after (?:church|(?:this|the|sacrament) meeting|this(?! \w))": lambda _, day: day,
     r"(?:the )?end of (?:the|this) week|this week(?:end)?|the weekend": lambda _, day: find_week_end(day),
     r"next week(?!'s)": lambda _, day: day + timedelta(days=7),
 }
@@ -144,5 +148,12 @@ def find_date_phrases(text: str, meeting_date: date) -> list[DatePhrase]:
 
 def find_deadline(text: str, meeting_date: date) -> DatePhrase | None:
     """Return the phrase in `text` that says when the work is due, if there is one."""
-    phrases = [phrase for phrase in find_date_phrases(text, meeting_date) if not phrase.is_event]
-    return min(phrases, key=lambda phrase: (not phrase.is_deadline, phrase.due_date), default=None)
+    is_preparation = PREPARATION_VERB.search(text.lower()) is not None
+    phrases = [
+        phrase
+        for phrase in find_date_phrases(text, meeting_date)
+        if not phrase.is_event or (is_preparation and text.startswith("for ", phrase.start_offset))
+    ]
+    return min(
+        phrases, key=lambda phrase: (not phrase.is_deadline, phrase.is_event, phrase.due_date), default=None
+    )

@@ -1,21 +1,25 @@
 """Writes a thread as a draft entry: its wording, source span, assignee and due date."""
 
+import re
 from datetime import date
+from itertools import takewhile
 
-from councilbook.drafting.action_items import extract_task_stems, is_vague
 from councilbook.drafting.assignees import AssigneeResolver, find_owner_mention, is_addressed
 from councilbook.drafting.cues import Cue
-from councilbook.drafting.decisions import get_subject_stems
 from councilbook.drafting.due_dates import find_deadline
 from councilbook.drafting.future_topics import word_future_topic
+from councilbook.drafting.linear_model import Scores
+from councilbook.drafting.references import extract_task_stems, find_antecedent, get_subject_stems, is_vague
 from councilbook.drafting.schemas import MAX_ENTRY_LENGTH, DraftedEntry, EntryKind, MeetingInput
-from councilbook.drafting.scoring import Scores
 from councilbook.drafting.sentences import Sentence
+from councilbook.drafting.spans import find_span
 from councilbook.drafting.transcript import Thread, Transcript
 from councilbook.drafting.wording import (
     NAMED_LEAD_IN,
     capitalize_first,
     clean_speech,
+    convert_to_imperative,
+    drop_trailing_clause,
     extract_resolution,
     extract_task,
     has_unresolved_pronoun,
@@ -23,9 +27,9 @@ from councilbook.drafting.wording import (
 )
 from councilbook.drafting.words import extract_content_stems
 
-MAX_SPAN_SEC = 30.0
-CONTEXT_SPAN_SEC = 11.5
 MAX_DEADLINE_REPLY_DISTANCE = 3
+MAX_FRAGMENT_STEM_COUNT = 3
+SAME_DAY = re.compile(r"\b(?:that (?:day|morning|afternoon|evening|night)|(?:by|before) then)\b")
 
 
 def remove_addressed_names(sentence: Sentence) -> str:
@@ -38,8 +42,10 @@ def remove_addressed_names(sentence: Sentence) -> str:
 
 def word_task(sentence: Sentence) -> str:
     owner = find_owner_mention(sentence)
-    if owner and (lead_in := NAMED_LEAD_IN.match(sentence.text[owner.end_offset :])):
-        return extract_task(sentence.text[owner.end_offset + lead_in.end() :])
+    if owner and (lead_in := NAMED_LEAD_IN.match(predicate := sentence.text[owner.end_offset :])):
+        imperative = convert_to_imperative(clean_speech(predicate[lead_in.end() :]))
+        if imperative and " " in imperative:
+            return drop_trailing_clause(imperative)
     return extract_task(remove_addressed_names(sentence))
 
 
@@ -48,24 +54,30 @@ def remove_deadline(text: str, meeting_date: date | None, due_date: date | None)
     phrase = find_deadline(text, meeting_date) if meeting_date else None
     if phrase is None or phrase.due_date != due_date:
         return text
-    return clean_speech(f"{text[: phrase.start_offset].rstrip(' ,')} {text[phrase.end_offset :]}") or text
+    return clean_speech(text[: phrase.start_offset].rstrip(" ,") + text[phrase.end_offset :]) or text
 
 
-def extend_span(
-    transcript: Transcript, scores: Scores, first: Sentence, last: Sentence
-) -> tuple[float, float]:
-    """Return the span from `first` to `last`, with the likelier neighbors that fit in CONTEXT_SPAN_SEC."""
-    while True:
-        neighbors = [
-            sentence
-            for sentence in [*transcript.list_before(first, 1), *transcript.list_after(last, 1)]
-            if max(sentence.end_sec, last.end_sec) - min(sentence.start_sec, first.start_sec)
-            <= CONTEXT_SPAN_SEC
-        ]
-        if not neighbors:
-            return first.start_sec, min(max(first.end_sec, last.end_sec), first.start_sec + MAX_SPAN_SEC)
-        best = max(neighbors, key=lambda sentence: scores[sentence.index])
-        first, last = (best, last) if best.index < first.index else (first, best)
+def rate_task(sentence: Sentence) -> float:
+    """Rate how well `sentence` alone would state its task in minutes."""
+    task = word_task(sentence)
+    is_imperative = task.startswith("provide ") or convert_to_imperative(task) is not None
+    subject_size = min(len(extract_task_stems(sentence)), 3)
+    return (
+        subject_size
+        + 2 * is_imperative
+        - 2 * is_vague(sentence)
+        - has_unresolved_pronoun(task)
+        - 4 * sentence.has_cue(Cue.REFUSAL)
+    )
+
+
+def rate_resolution(sentence: Sentence) -> float:
+    """Rate how well `sentence` alone would state its decision in minutes."""
+    return (
+        min(len(get_subject_stems(sentence)), 4)
+        - 2 * sentence.is_question
+        - has_unresolved_pronoun(sentence.text)
+    )
 
 
 class EntryWriter:
@@ -76,59 +88,64 @@ class EntryWriter:
 
     def write_decision(self, thread: Thread, scores: Scores) -> DraftedEntry:
         statements = [item for item in thread.sentences if get_subject_stems(item)]
-        best = max(statements, key=lambda item: scores[item.index] + min(len(item.stems), 4), default=None)
+        best = max(statements, key=lambda item: rate_resolution(item) + scores[item.index] / 2, default=None)
         best = best or thread.antecedent or thread.sentences[0]
         text = extract_resolution(remove_addressed_names(best))
-        return self._build_entry("decision", self._add_subject(text, best), thread, scores)
+        is_unclear = (
+            has_unresolved_pronoun(text) or len(extract_content_stems(text)) <= MAX_FRAGMENT_STEM_COUNT
+        )
+        return self._build_entry(
+            "decision", self._add_subject(text, best) if is_unclear else text, thread, scores
+        )
 
     def write_future_topic(self, thread: Thread, scores: Scores) -> DraftedEntry:
         return self._build_entry("futureTopic", word_future_topic(thread), thread, scores)
 
     def write_action_item(self, thread: Thread, scores: Scores) -> DraftedEntry:
-        due_date = self._find_due_date(thread)
+        due_date = self._find_due_date(thread, scores)
         statements = [*thread.sentences, *thread.superseded, *thread.restatements]
-        specific = [item for item in statements if not is_vague(item) and not item.has_cue(Cue.REFUSAL)]
-        best = (
-            specific[0] if specific else max(thread.sentences, key=lambda item: len(extract_task_stems(item)))
+        first = (thread.superseded or thread.sentences)[0]
+        best = max(
+            statements, key=lambda item: rate_task(item) + (item is first) - (item in thread.restatements)
         )
         text = remove_deadline(word_task(best), self._meeting_date, due_date)
-        if not specific and thread.antecedent:
-            text = self._add_antecedent(text, best, thread.antecedent)
-        else:
-            text = self._add_subject(text, best)
+        if is_vague(best) or has_unresolved_pronoun(text):
+            text = self._add_antecedent(text, best)
         return self._build_entry(
             "actionItem", text, thread, scores, self._assignees.find_assignee(thread), due_date
         )
 
-    def _add_antecedent(self, text: str, sentence: Sentence, antecedent: Sentence) -> str:
-        if antecedent.has_cue(Cue.NEED, Cue.OPEN_REQUEST, Cue.REQUEST) and not extract_task_stems(sentence):
+    def _add_antecedent(self, text: str, sentence: Sentence) -> str:
+        """Complete a task such as "send it" from the earlier sentence that it refers to."""
+        antecedent = find_antecedent(self._transcript, sentence)
+        if antecedent is None:
+            return self._add_subject(text, sentence)
+        if antecedent.has_cue(Cue.NEED, Cue.OPEN_REQUEST) and not extract_task_stems(sentence):
             return word_task(antecedent)
-        return f"{text} (“{clean_speech(antecedent.text)}”)"
+        return f"{text} (“{capitalize_first(drop_trailing_clause(clean_speech(antecedent.text)))}”)"
 
     def _add_subject(self, text: str, sentence: Sentence) -> str:
-        """Put the agenda item's title before `text` if `text` does not say what it is about."""
+        """Put the agenda item's title before `text`, unless `text` already has one of its words."""
         subject = self._transcript.find_section(sentence).subject
-        stems = extract_content_stems(text)
-        if not subject or not text or stems & extract_content_stems(subject):
+        if not subject or not text or extract_content_stems(text) & extract_content_stems(subject):
             return text
-        is_unclear = has_unresolved_pronoun(text) or len(stems) < 2
-        return f"{subject}: {capitalize_first(text)}" if is_unclear else text
+        return f"{subject} — {capitalize_first(text)}"
 
-    def _find_due_date(self, thread: Thread) -> date | None:
-        """Return the last deadline that was agreed in the exchange, or else the one in its recap."""
+    def _find_due_date(self, thread: Thread, scores: Scores) -> date | None:
+        """Return the last deadline agreed in the exchange, or else one from a reply or the recap."""
         if self._meeting_date is None:
             return None
-        replies = [
-            reply
-            for reply in self._transcript.list_after(thread.sentences[-1], MAX_DEADLINE_REPLY_DISTANCE)
-            if len(reply.stems - thread.stems) <= 1 and not reply.has_cue(Cue.PAST, Cue.REFUSAL)
-        ]
-        for sentence in [*reversed(thread.sentences), *replies, *thread.restatements, *thread.superseded]:
-            if not sentence.has_cue(Cue.REFUSAL) and (
-                phrase := find_deadline(sentence.text, self._meeting_date)
-            ):
-                return phrase.due_date
-        return None
+        first, last = thread.sentences[0], thread.sentences[-1]
+        following = self._transcript.list_after(last, MAX_DEADLINE_REPLY_DISTANCE)
+        replies = takewhile(
+            lambda item: scores[item.index] <= 0 and len(item.stems - thread.stems) <= 1, following
+        )
+        sentences = [*reversed(thread.sentences), *replies, *thread.restatements, *thread.superseded]
+        sentences = [item for item in sentences if not item.has_cue(Cue.REFUSAL)]
+        if any(SAME_DAY.search(item.text) for item in thread.sentences):
+            sentences += self._transcript.list_before(first, MAX_DEADLINE_REPLY_DISTANCE)
+        phrases = (find_deadline(sentence.text, self._meeting_date) for sentence in sentences)
+        return next((phrase.due_date for phrase in phrases if phrase), None)
 
     def _build_entry(
         self,
@@ -139,10 +156,7 @@ class EntryWriter:
         assignee: str | None = None,
         due_date: date | None = None,
     ) -> DraftedEntry:
-        first, last = thread.sentences[0], thread.sentences[-1]
-        if thread.antecedent and 0 < last.end_sec - thread.antecedent.start_sec <= MAX_SPAN_SEC / 2:
-            first = thread.antecedent
-        start_sec, end_sec = extend_span(self._transcript, scores, first, last)
+        start_sec, end_sec = find_span(self._transcript, scores, thread)
         return DraftedEntry(
             kind=kind,
             text=truncate_text(capitalize_first(text or thread.sentences[0].text), MAX_ENTRY_LENGTH),

@@ -2,8 +2,8 @@
 
 from collections.abc import Sequence
 
-from councilbook.drafting.schemas import Mark
-from councilbook.drafting.scoring import Scores
+from councilbook.drafting.linear_model import Scores
+from councilbook.drafting.schemas import Mark, MarkKind
 from councilbook.drafting.sentences import Sentence
 from councilbook.drafting.transcript import Thread, Transcript
 from councilbook.drafting.words import compute_overlap, extract_content_stems
@@ -27,25 +27,24 @@ def compute_thread_delay_sec(at_sec: float, thread: Thread) -> float:
     return min(compute_delay_sec(at_sec, sentence) for sentence in [*thread.sentences, *thread.restatements])
 
 
-def remove_typed_threads(threads: Sequence[Thread], marks: Sequence[Mark]) -> list[Thread]:
-    """Return `threads` without those that someone already typed as one of `marks`."""
+def is_typed_as(thread: Thread, mark: Mark, kind: MarkKind) -> bool:
+    """Return whether `mark` has the thread's words, or some of them and its kind and time."""
+    stems = extract_content_stems(mark.text)
+    shared_count = len(stems & thread.stems)
+    if shared_count >= min(2, len(stems)) and compute_overlap(stems, thread.stems) >= MIN_TYPED_OVERLAP:
+        return mark.kind == kind or stems <= thread.stems
+    is_near = (
+        mark.at_sec is not None and compute_thread_delay_sec(mark.at_sec, thread) <= MAX_TYPING_DELAY_SEC
+    )
+    return mark.kind == kind and is_near and shared_count > 0
+
+
+def remove_typed_threads(threads: Sequence[Thread], marks: Sequence[Mark], kind: MarkKind) -> list[Thread]:
+    """Return `threads` of `kind` without those that someone already typed; a mark removes at most one."""
     remaining = list(threads)
     for mark in marks:
         stems = extract_content_stems(mark.text)
-        matches = []
-        for thread in remaining:
-            shared_count = len(stems & thread.stems)
-            is_near = (
-                mark.at_sec is not None
-                and compute_thread_delay_sec(mark.at_sec, thread) <= MAX_TYPING_DELAY_SEC
-            )
-            is_alike = (
-                shared_count >= min(2, len(stems))
-                and compute_overlap(stems, thread.stems) >= MIN_TYPED_OVERLAP
-            )
-            if is_alike or (is_near and shared_count):
-                matches.append(thread)
-        if matches:
+        if matches := [thread for thread in remaining if is_typed_as(thread, mark, kind)]:
             remaining.remove(max(matches, key=lambda thread: len(stems & thread.stems)))
     return remaining
 

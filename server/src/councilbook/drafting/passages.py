@@ -2,13 +2,18 @@
 
 from collections.abc import Sequence
 
+from councilbook.drafting.agenda import Section
 from councilbook.drafting.cues import Cue
 from councilbook.drafting.sentences import Sentence
+from councilbook.drafting.words import compile_phrases
 
 MAX_PRAYER_SEC = 150.0
 MAX_RECAP_SEC = 150.0
 # Earlier in a meeting, "let's review the assignments" is about the previous meeting's.
-MIN_RECAP_POSITION = 0.55
+MIN_RECAP_POSITION = 0.65
+RECAP_TITLE = compile_phrases(
+    "recap, wrap.?up, summary, ^assignments, review (?:of )?assignments, ^action items"
+)
 
 
 def find_prayer_indexes(sentences: Sequence[Sentence]) -> frozenset[int]:
@@ -36,11 +41,16 @@ def find_prayer_indexes(sentences: Sequence[Sentence]) -> frozenset[int]:
     return frozenset(indexes)
 
 
-def find_recap_indexes(sentences: Sequence[Sentence]) -> frozenset[int]:
-    """Return the indexes of the sentences that follow a late call to read the assignments back."""
+def find_recap_indexes(sentences: Sequence[Sentence], sections: Sequence[Section]) -> frozenset[int]:
+    """Return the indexes that follow a late call, or agenda item, to read the assignments back."""
+    section_starts = {
+        section.sentences[0].index
+        for section in sections
+        if section.topic and RECAP_TITLE.search(section.topic.title.lower())
+    }
     indexes: set[int] = set()
     for first in sentences[int(len(sentences) * MIN_RECAP_POSITION) :]:
-        if first.has_cue(Cue.RECAP):
+        if first.has_cue(Cue.RECAP) or first.index in section_starts:
             for sentence in sentences[first.index :]:
                 if sentence.start_sec - first.start_sec > MAX_RECAP_SEC:
                     break

@@ -1,5 +1,6 @@
 """Finds attendees in spoken text by first name, surname or calling."""
 
+import re
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -10,11 +11,18 @@ from councilbook.drafting.schemas import Attendee
 from councilbook.drafting.vocabulary import AMBIGUOUS_NAMES, HONORIFICS, STOP_WORDS, parse_words
 from councilbook.drafting.words import WORD_PATTERN, split_words
 
-MIN_SPELLING_SIMILARITY = 0.82
+MIN_SPELLING_SIMILARITY = 0.8
+MIN_UNCASED_SPELLING_SIMILARITY = 0.9
 MIN_MISSPELLED_NAME_LENGTH = 4
 MAX_ALIAS_WORD_COUNT = 6
 # "Will you call?" and "Mark the date" start with a verb, not a name.
 VERB_COMPLEMENTS = parse_words("you we i he she they it that this the there do be somebody someone anyone")
+# Without capitals, only the neighboring words tell the name "will" from the verb.
+NAME_PREDICATE = re.compile(
+    r" (?:(?:can|could|would|will|do|did|are) you|you (?:did|had|have|were|want)|has|is|will)\b"
+)
+NAME_INTRODUCTION = re.compile(r"\b(?:thanks|thank you) $")
+NOUN_MARKER = re.compile(r"\b(?:the|a|our|thy|his|her|in|of|cultural) $")
 UNIT_WORDS = parse_words("ward branch stake")
 # Forms of address that name one person in a meeting even when the attendee list has no callings.
 PRESIDING_TITLES = parse_words("bishop president pastor")
@@ -35,7 +43,7 @@ def list_aliases(attendee: Attendee) -> list[tuple[str, ...]]:
     aliases = [tuple(name_words), *((word,) for word in name_words if word in PRESIDING_TITLES)]
     if personal_words:
         first_name, surname = personal_words[0], personal_words[-1]
-        aliases += [(first_name,), (surname,), (first_name, surname)]
+        aliases += [(first_name,), (surname,), (first_name, surname), tuple(personal_words[:2])]
         aliases += [(honorific, word) for honorific in HONORIFICS for word in (first_name, surname)]
     for title in attendee.titles:
         title_words = tuple(split_words(title.lower()))
@@ -49,7 +57,9 @@ class Roster:
         for attendee in attendees:
             for alias in list_aliases(attendee):
                 self._names_by_alias[alias].add(attendee.name)
-        self._single_words = [alias[0] for alias in self._names_by_alias if len(alias) == 1]
+        self._single_words = [
+            alias[0] for alias in self._names_by_alias if len(alias) == 1 and alias[0] not in AMBIGUOUS_NAMES
+        ]
         self._add_presiding_titles(split_words(transcript_text.lower()))
 
     def _add_presiding_titles(self, words: list[str]) -> None:
@@ -67,7 +77,7 @@ class Roster:
     def find_mentions(self, text: str) -> list[Mention]:
         matches = list(WORD_PATTERN.finditer(text))
         spoken_words = [match[0].removesuffix("'s").removesuffix("'ll") for match in matches]
-        words = [self._correct_spelling(word) for word in spoken_words]
+        words = [self._correct_spelling(word, text.islower()) for word in spoken_words]
         mentions = []
         index = 0
         while index < len(words):
@@ -78,7 +88,7 @@ class Roster:
                 continue
             last_index = index + len(alias) - 1
             end_offset = matches[last_index].start() + len(spoken_words[last_index])
-            if len(alias) > 1 or is_used_as_name(spoken_words[index], text[end_offset:]):
+            if len(alias) > 1 or is_used_as_name(text, matches[index].start(), end_offset):
                 names = self._names_by_alias[alias]
                 name = next(iter(names)) if len(names) == 1 else None
                 mentions.append(Mention(name, matches[index].start(), end_offset))
@@ -92,19 +102,29 @@ class Roster:
                 return alias
         return ()
 
-    def _correct_spelling(self, spoken_word: str) -> str:
+    def _correct_spelling(self, spoken_word: str, is_uncased: bool) -> str:
         """Return the lowercase word, or the name that the recognizer nearly spelled ("Denice")."""
         word = spoken_word.lower()
-        if spoken_word.islower() or len(word) < MIN_MISSPELLED_NAME_LENGTH or word in STOP_WORDS:
+        if (
+            (spoken_word.islower() and not is_uncased)
+            or len(word) < MIN_MISSPELLED_NAME_LENGTH
+            or word in STOP_WORDS
+        ):
             return word
-        return next(iter(get_close_matches(word, self._single_words, 1, MIN_SPELLING_SIMILARITY)), word)
+        similarity = MIN_UNCASED_SPELLING_SIMILARITY if is_uncased else MIN_SPELLING_SIMILARITY
+        return next(iter(get_close_matches(word, self._single_words, 1, similarity)), word)
 
 
-def is_used_as_name(spoken_word: str, following_text: str) -> bool:
+def is_used_as_name(text: str, start_offset: int, end_offset: int) -> bool:
+    spoken_word, text_after = text[start_offset:end_offset], text[end_offset:]
     word = spoken_word.lower()
-    next_word = next(iter(split_words(following_text)), "") if following_text.startswith(" ") else ""
+    next_word = next(iter(split_words(text_after)), "") if text_after.startswith(" ") else ""
     if word in PRESIDING_TITLES:
         return not next_word.istitle() or next_word.startswith("I'") or next_word == "I"
-    if word in AMBIGUOUS_NAMES:
-        return spoken_word.istitle() and next_word.lower() not in VERB_COMPLEMENTS
-    return True
+    if word not in AMBIGUOUS_NAMES:
+        return True
+    if NAME_PREDICATE.match(text_after) and not NOUN_MARKER.search(text[:start_offset].lower()):
+        return spoken_word.istitle() or text.islower()
+    if text.islower():
+        return bool(NAME_INTRODUCTION.search(text[:start_offset]))
+    return spoken_word.istitle() and next_word.lower() not in VERB_COMPLEMENTS

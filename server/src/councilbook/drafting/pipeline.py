@@ -5,11 +5,19 @@ from councilbook.drafting.decisions import collect_decisions
 from councilbook.drafting.entries import EntryWriter
 from councilbook.drafting.future_topics import collect_future_topics
 from councilbook.drafting.marks import attach_tapped_marks, remove_typed_threads
+from councilbook.drafting.peaks import collect_peaks
 from councilbook.drafting.schemas import DraftedEntry, MarkKind, MeetingInput
-from councilbook.drafting.scoring import Scores, SentenceScores, score_sentences
+from councilbook.drafting.scoring import (
+    ScoresByKind,
+    is_council_meeting,
+    score_council_sentences,
+    score_general_sentences,
+)
 from councilbook.drafting.summary import write_summary
 from councilbook.drafting.topics import TopicWriter
 from councilbook.drafting.transcript import Thread, Transcript, build_transcript
+
+COLLECTOR_BY_KIND = {"decision": collect_decisions, "actionItem": collect_action_items}
 
 
 def remove_repeated_entries(entries: list[DraftedEntry]) -> list[DraftedEntry]:
@@ -21,24 +29,21 @@ def remove_repeated_entries(entries: list[DraftedEntry]) -> list[DraftedEntry]:
     return list(entry_by_identity.values())
 
 
-def draft_outcomes(
-    meeting: MeetingInput, transcript: Transcript, scores: SentenceScores
-) -> list[DraftedEntry]:
+def draft_outcomes(meeting: MeetingInput, transcript: Transcript, scores: ScoresByKind) -> list[DraftedEntry]:
     """Return the decisions, action items and future topics, in time order."""
 
-    def apply_marks(kind: MarkKind, threads: list[Thread], kind_scores: Scores) -> list[Thread]:
+    def collect_threads(kind: MarkKind) -> list[Thread]:
+        collect = COLLECTOR_BY_KIND[kind] if is_council_meeting(transcript) else collect_peaks
         marks = [mark for mark in meeting.marks if mark.kind == kind]
-        return attach_tapped_marks(transcript, kind_scores, remove_typed_threads(threads, marks), marks)
+        threads = remove_typed_threads(collect(transcript, scores[kind]), meeting.marks, kind)
+        return attach_tapped_marks(transcript, scores[kind], threads, marks)
 
-    decisions = apply_marks("decision", collect_decisions(transcript, scores.decision), scores.decision)
-    tasks = apply_marks(
-        "actionItem", collect_action_items(transcript, scores.action_item), scores.action_item
-    )
+    future_topics = collect_future_topics(transcript, scores["futureTopic"])
     writer = EntryWriter(meeting, transcript)
     entries = [
-        *(writer.write_decision(thread, scores.decision) for thread in decisions),
-        *(writer.write_action_item(thread, scores.action_item) for thread in tasks),
-        *(writer.write_future_topic(thread, scores.decision) for thread in collect_future_topics(transcript)),
+        *(writer.write_decision(thread, scores["decision"]) for thread in collect_threads("decision")),
+        *(writer.write_action_item(thread, scores["actionItem"]) for thread in collect_threads("actionItem")),
+        *(writer.write_future_topic(thread, scores["futureTopic"]) for thread in future_topics),
     ]
     return remove_repeated_entries(sorted(entries, key=lambda entry: entry.start_sec))
 
@@ -48,6 +53,7 @@ def draft_minutes(meeting: MeetingInput) -> list[DraftedEntry]:
     transcript = build_transcript(meeting)
     if not transcript.sentences:
         return []
+    score_sentences = score_council_sentences if is_council_meeting(transcript) else score_general_sentences
     outcomes = draft_outcomes(meeting, transcript, score_sentences(transcript))
     topic_writer = TopicWriter(transcript)
     summary = write_summary(transcript, topic_writer.list_subjects(), outcomes, meeting.marks)

@@ -6,30 +6,24 @@ from dataclasses import dataclass
 from itertools import pairwise
 
 from councilbook.drafting.cues import Cue, find_cues
+from councilbook.drafting.cues.fragments import TASK
 from councilbook.drafting.people import Mention, Roster
+from councilbook.drafting.punctuation import restore_punctuation
 from councilbook.drafting.schemas import MeetingInput, Segment
+from councilbook.drafting.spelling import restore_spelling
 from councilbook.drafting.vocabulary import SOFTENERS
-from councilbook.drafting.words import join_alternatives, normalize_words, select_content_stems
+from councilbook.drafting.words import extract_content_stems, normalize_words, select_content_stems
 
 NAME_PLACEHOLDER = "attendeename"
-MIN_CLAUSE_WORD_COUNT = 3
+MIN_CLAUSE_STEM_COUNT = 2
 MAX_SENTENCE_WORD_COUNT = 60
-MIN_RUN_ON_WORD_COUNT = 9
 
 SENTENCE_END = re.compile(r"(?<=[.?!])(?<!\bMr\.)(?<!\bMrs\.)(?<!\bDr\.)(?<!\b[ap]\.m\.)(?<!\.\.\.)\"?\s+")
-CLAUSE_OPENER = re.compile(
-    r"\b"
-    + join_alternatives("""
-        okay, all right, alright, thanks, thank you, i'll, i will, i can, i'm going to, let's, we'll,
-        (?:can|could|would|will) (?:you|somebody|someone), any objections?, next item, never mind, amen
-    """)
-    + r"\b",
-    re.IGNORECASE,
-)
-# A clause opener after one of these words continues the sentence: "he said I'll fix it".
-SUBORDINATOR = re.compile(
-    r"\b(?:said|says|me|if|that|think|guess|what|then|so|maybe|is|it's|be|when|because|but)\s+$",
-    re.IGNORECASE,
+# A recap lists several people in one breath: "Ann sends the forms and Ben has the flyer".
+NEXT_OWNER_VERB = re.compile(rf"(?:'s|'ll| will| is| has| does| {TASK}e?s)\b")
+OWN_CLAUSE = re.compile(r"(?<= )and I\b")
+CLAUSE_CONTINUATION = re.compile(
+    r"\b(?:said|says|if|that|think|what|when|because|so|sure|see|know|since)\s+$"
 )
 
 
@@ -54,26 +48,34 @@ class Sentence:
         return self.text.endswith("?") or Cue.QUESTION in self.cues
 
 
-def split_run_on(text: str, roster: Roster) -> list[str]:
-    """Split text that the recognizer left without punctuation where a new clause starts."""
-    if len(text.split()) < MIN_RUN_ON_WORD_COUNT or re.search(r"[,.?!]", text):
-        return [text]
-    start_by_name_end = {item.end_offset + 1: item.start_offset for item in roster.find_mentions(text)}
+def split_at_owners(text: str, roster: Roster) -> list[str]:
+    """Split `text` before each attendee who starts a new clause, and before a closing "and I"."""
     offsets = [0]
-    for match in CLAUSE_OPENER.finditer(text):
-        offset = start_by_name_end.get(match.start(), match.start())
-        clause = text[offsets[-1] : offset]
-        if len(clause.split()) >= MIN_CLAUSE_WORD_COUNT and not SUBORDINATOR.search(clause):
-            offsets.append(offset)
+    mentions = roster.find_mentions(text)
+    for mention in mentions:
+        clause = text[offsets[-1] : mention.start_offset]
+        has_subject = len(extract_content_stems(clause)) >= MIN_CLAUSE_STEM_COUNT
+        if (
+            has_subject
+            and NEXT_OWNER_VERB.match(text, mention.end_offset)
+            and not CLAUSE_CONTINUATION.search(clause)
+        ):
+            is_possessive = text.startswith("'s", mention.end_offset) and not clause.endswith((", ", " and "))
+            offsets += [] if is_possessive else [mention.start_offset]
+    if mentions and (own_clause := OWN_CLAUSE.search(text, max(offsets[-1], mentions[0].end_offset))):
+        is_list = NEXT_OWNER_VERB.match(text, mentions[0].end_offset) is not None
+        offsets += [own_clause.start()] if is_list else []
     return [text[start:end].strip() for start, end in pairwise([*offsets, len(text)])]
 
 
 def split_text(text: str, roster: Roster) -> Iterator[str]:
-    for sentence_text in SENTENCE_END.split(" ".join(text.replace("\u2019", "'").split())):
-        for clause in split_run_on(sentence_text, roster):
-            words = clause.split()
-            for start in range(0, len(words), MAX_SENTENCE_WORD_COUNT):
-                yield " ".join(words[start : start + MAX_SENTENCE_WORD_COUNT])
+    text = restore_spelling(" ".join(text.replace("\u2019", "'").split()), roster)
+    for passage in SENTENCE_END.split(text):
+        for sentence_text in SENTENCE_END.split(restore_punctuation(passage, roster)):
+            for clause in split_at_owners(sentence_text, roster):
+                words = clause.split()
+                for start in range(0, len(words), MAX_SENTENCE_WORD_COUNT):
+                    yield " ".join(words[start : start + MAX_SENTENCE_WORD_COUNT])
 
 
 def split_segment(segment: Segment, roster: Roster) -> Iterator[Segment]:

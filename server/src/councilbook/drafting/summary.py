@@ -44,7 +44,7 @@ def write_summary(
     if future_topics:
         parts.append(list_texts("Left for later", future_topics, MAX_FUTURE_TOPIC_COUNT))
     if not decisions and not assignment_count:
-        parts.append("No decisions or assignments were heard in the recording.")
+        parts.append("No decisions or assignments were picked up from the recording.")
     return DraftedEntry(
         kind="summary",
         text=truncate_text(" ".join(parts), MAX_SUMMARY_LENGTH),

@@ -23,6 +23,10 @@ from councilbook.drafting.words import extract_content_stems, normalize_words, s
 KEY_PHRASE_COUNT = 3
 MIN_KEY_SENTENCE_STEM_COUNT = 3
 MAX_KEY_SENTENCE_WORD_COUNT = 32
+# An item's background comes early, and names a person, a place or an amount.
+LATE_PENALTY = 0.8
+FACT_BONUS = 1.5
+CONCRETE_FACT = re.compile(r"(?<=[a-z] )[A-Z][a-z]|\d|teen\b|ty\b|\bhundred\b")
 DETERMINERS = parse_words("the a an our their")
 GENERIC_STEMS = extract_content_stems("""
     time idea point question problem couple people person end rest reason fact case part meeting minute second
@@ -30,7 +34,15 @@ GENERIC_STEMS = extract_content_stems("""
 """)
 NON_REPORT_CUES = (
     *(Cue.PROCEDURE, Cue.SCRIPTURE, Cue.HYPOTHETICAL, Cue.QUOTATION, Cue.REQUEST, Cue.COMMITMENT),
-    *(Cue.PROPOSAL, Cue.RESOLUTION, Cue.REVERSAL, Cue.DEFERRAL, Cue.FIGURE_OF_SPEECH, Cue.THANKS),
+    *(
+        Cue.PROPOSAL,
+        Cue.RESOLUTION,
+        Cue.OBJECTION,
+        Cue.REVERSAL,
+        Cue.DEFERRAL,
+        Cue.FIGURE_OF_SPEECH,
+        Cue.THANKS,
+    ),
 )
 
 
@@ -109,7 +121,8 @@ class TopicWriter:
         def compute_centrality(sentence: Sentence) -> float:
             position = (sentence.index - sentences[0].index) / len(sentences)
             weight = sum(weight_by_stem.get(stem, 0.0) for stem in sentence.stems)
-            return weight / math.sqrt(len(sentence.words)) * (1 - 0.7 * position)
+            fact_bonus = FACT_BONUS if CONCRETE_FACT.search(sentence.text) else 1.0
+            return fact_bonus * weight / math.sqrt(len(sentence.words)) * (1 - LATE_PENALTY * position)
 
         best = max(reports, key=compute_centrality, default=None)
         return f"“{capitalize_first(clean_speech(best.text))}”" if best else None

@@ -48,9 +48,10 @@ class Thread:
 
 def build_transcript(meeting: MeetingInput) -> Transcript:
     sentences = build_sentences(meeting)
+    sections = build_sections(meeting.agenda, sentences)
     return Transcript(
         sentences=sentences,
-        sections=build_sections(meeting.agenda, sentences),
+        sections=sections,
         prayer_indexes=find_prayer_indexes(sentences),
-        recap_indexes=find_recap_indexes(sentences),
+        recap_indexes=find_recap_indexes(sentences, sections),
     )

@@ -64,7 +64,7 @@ HONORIFICS = parse_words("brother sister bishop president elder pastor father re
 
 # Names that are also common words, and so count as names only when capitalized.
 AMBIGUOUS_NAMES = parse_words("""
-    april art august baker bill bishop black bob brown carol chase christian cook dawn day don drew faith
+    april art august baker bill bishop black bob brown carol chase christian cook dawn day drew faith
     frank grace grant green hall hope jack joy june king long mark max may page park pat penny price ray
     rich rob rose sue summer wade ward white will wood young
 """)

@@ -1,0 +1,43 @@
+import pytest
+
+from councilbook.drafting.people import Roster
+from councilbook.drafting.spelling import restore_spelling
+from councilbook.drafting.wording import clean_speech, extract_task, truncate_text
+from tests.drafting.builders import ATTENDEES
+
+
+def test_clean_speech_removes_fillers_and_repetitions() -> None:
+    assert clean_speech("So, um, we need the the hall, you know, on Friday.") == "we need the hall on Friday"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Could you please call the Olsens?", "call the Olsens"),
+        ("Yeah, I'll go ahead and order the manuals, because we're out.", "order the manuals"),
+        ("Would you mind asking Sister Lee?", "ask Sister Lee"),
+        ("I'd like a list of new members.", "provide a list of new members"),
+        ("Somebody needs to fix the door.", "fix the door"),
+    ],
+)
+def test_task_is_worded_as_an_imperative(text: str, expected: str) -> None:
+    assert extract_task(text) == expected
+
+
+def test_long_text_is_cut_between_words() -> None:
+    assert truncate_text("reserve the cultural hall", 16) == "reserve the…"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("ill tell dana on friday", "I'll tell Dana on Friday"),
+        ("well keep the room", "we'll keep the room"),
+        ("well that went well", "well that went well"),
+        ("so were moving it", "so we're moving it"),
+        ("they were moving it", "they were moving it"),
+        ("She has been ill.", "She has been ill."),
+    ],
+)
+def test_spelling_is_restored_from_context(text: str, expected: str) -> None:
+    assert restore_spelling(text, Roster(ATTENDEES)) == expected

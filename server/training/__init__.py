@@ -1,0 +1,1 @@
+"""Trains the sentence classifiers of `councilbook.drafting`: `python -m training DATA_DIRECTORY`."""
