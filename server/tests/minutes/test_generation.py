@@ -152,7 +152,7 @@ class TestNotes:
         draft_entries_from_notes(session, meeting)
 
         assert list_texts(EntryKind.TOPIC) == ["Ward dinner: The hall is free."]
-        assert list_texts(EntryKind.SUMMARY) == ["The meeting covered Ward dinner. Decided: Serve chili."]
+        assert list_texts(EntryKind.SUMMARY) == ["The meeting covered Ward dinner.\nDecided: Serve chili."]
 
     def test_off_record_item_stays_out(self, session, meeting):
         insert_agenda_item(session, meeting, notes="A private matter", off_record=True, done=True)
@@ -213,4 +213,4 @@ class TestSummary:
 
         store(replace(DECISION, text="Start at six", start_sec=40, end_sec=45))
 
-        assert list_texts(EntryKind.SUMMARY) == ["Decided: Serve chili. 1 assignment was made."]
+        assert list_texts(EntryKind.SUMMARY) == ["Decided: Serve chili.\n1 assignment was made."]

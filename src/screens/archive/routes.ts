@@ -1,4 +1,6 @@
 import type { RouteDefinition } from '../../navigation/types';
+import { MinutesScreen } from '../review/MinutesScreen';
+import { TranscriptScreen } from './TranscriptScreen';
 
 declare module '../../navigation/types' {
   interface RouteParams {
@@ -7,4 +9,17 @@ declare module '../../navigation/types' {
   }
 }
 
-export const archiveRoutes: RouteDefinition[] = [];
+export const archiveRoutes: RouteDefinition[] = [
+  {
+    name: 'MeetingDetail',
+    component: MinutesScreen,
+    titleKey: 'archive.title',
+    path: 'meetings/:meetingId/minutes',
+  },
+  {
+    name: 'Transcript',
+    component: TranscriptScreen,
+    titleKey: 'archive.transcript.title',
+    path: 'meetings/:meetingId/transcript',
+  },
+];

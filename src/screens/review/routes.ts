@@ -1,4 +1,5 @@
 import type { RouteDefinition } from '../../navigation/types';
+import { MinutesScreen } from './MinutesScreen';
 
 declare module '../../navigation/types' {
   interface RouteParams {
@@ -6,4 +7,6 @@ declare module '../../navigation/types' {
   }
 }
 
-export const reviewRoutes: RouteDefinition[] = [];
+export const reviewRoutes: RouteDefinition[] = [
+  { name: 'Review', component: MinutesScreen, titleKey: 'review.title', path: 'meetings/:meetingId/review' },
+];

@@ -80,4 +80,4 @@ def _compose_summary(items: Sequence[AgendaItem], all_entries: Sequence[DraftEnt
         parts.append(f"{describe_count(assignment_count, 'assignment')} {verb} made.")
     if future_topics := list_kind_texts(EntryKind.FUTURE_TOPIC):
         parts.append(list_texts("Left for later", future_topics, MAX_FUTURE_TOPIC_COUNT))
-    return truncate_text(" ".join(parts), MAX_SUMMARY_LENGTH)
+    return truncate_text("\n".join(parts), MAX_SUMMARY_LENGTH)
