@@ -38,14 +38,19 @@ class TinyRecognizer:
     def recognize_speech(self, samples: FloatArray) -> list[Word]:
         if len(samples) < MIN_SAMPLE_COUNT:
             return []
-        [encoded] = self._encoder.run(None, {"input_values": samples[np.newaxis]})
+        # The encoder reads the waveform, so an inverted copy sounds the same but gives different errors.
+        encoded = (self._encode_samples(samples) + self._encode_samples(-samples)) / 2
         names = [output.name for output in self._cross_attention.get_outputs()]
-        cross_cache = dict(zip(names, self._cross_attention.run(names, {"encoded": encoded[0]}), strict=True))
+        cross_cache = dict(zip(names, self._cross_attention.run(names, {"encoded": encoded}), strict=True))
         max_token_count = math.ceil(len(samples) / SAMPLE_RATE * MAX_TOKENS_PER_SEC) + EXTRA_TOKEN_COUNT
         hypothesis = search_tokens(DecoderState(self._decoder, cross_cache).run_step, max_token_count)
         if hypothesis.score < MIN_SCORE:
             return []
         return self._decode_words(hypothesis)
+
+    def _encode_samples(self, samples: FloatArray) -> FloatArray:
+        [batch] = self._encoder.run(None, {"input_values": samples[np.newaxis]})
+        return np.asarray(batch[0])
 
     def _decode_words(self, hypothesis: Hypothesis) -> list[Word]:
         # A token can hold part of a UTF-8 sequence, so a word is decoded only when it is complete.
