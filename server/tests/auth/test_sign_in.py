@@ -5,34 +5,12 @@ from urllib.parse import parse_qs, urlsplit
 
 import pytest
 import time_machine
-from authlib.oauth2.rfc7636 import create_s256_code_challenge
 
 from councilbook.core.clock import get_current_time
 from councilbook.core.errors import RateLimitedError
 from councilbook.core.rate_limiter import RateLimiter
 from tests.support.api_user import get_error
-
-EMAIL = "dana@example.org"
-CODE_VERIFIER = "v" * 43
-AUTHORIZATION = {
-    "client_id": "councilbook-app",
-    "response_type": "code",
-    "redirect_uri": "councilbook://auth",
-    "state": "state-1",
-    "code_challenge": create_s256_code_challenge(CODE_VERIFIER),
-    "code_challenge_method": "S256",
-}
-
-
-def submit_email(client, email=EMAIL):
-    return client.post("/auth/authorize", params=AUTHORIZATION, data={"email": email})
-
-
-def submit_code(client, code_page, code):
-    challenge_id = re.search(r'name="challenge_id" value="(.+?)"', code_page.text)[1]
-    return client.post(
-        "/auth/verify", params=AUTHORIZATION, data={"challenge_id": challenge_id, "code": code}
-    )
+from tests.support.sign_in import AUTHORIZATION, EMAIL, exchange_code, submit_code, submit_email
 
 
 def get_emailed_code(outbox):
@@ -42,17 +20,6 @@ def get_emailed_code(outbox):
 def get_authorization_code(client, outbox, email=EMAIL):
     redirect = submit_code(client, submit_email(client, email), get_emailed_code(outbox))
     return parse_qs(urlsplit(redirect.headers["Location"]).query)["code"][0]
-
-
-def exchange_code(client, code, code_verifier=CODE_VERIFIER):
-    form = {
-        "grant_type": "authorization_code",
-        "client_id": "councilbook-app",
-        "redirect_uri": "councilbook://auth",
-        "code": code,
-        "code_verifier": code_verifier,
-    }
-    return client.post("/auth/session", data=form)
 
 
 def test_emailed_code_yields_a_token_for_the_lower_case_address(client, outbox):
