@@ -72,16 +72,14 @@ def test_edit_sent_to_both_processes_applies_once(stack, session, ward):
     assert sorted(status_codes) == [201] * 10 + [204] * 10
 
 
-def test_two_workers_send_each_assignment_mail_once(stack, session, ward):
+def test_two_workers_announce_each_assignment_once(stack, session, ward):
     headers = stack.sign_in(ward.accounts["president"].email)
-    for client in stack.clients * 3:
-        body = {
-            "id": str(uuid.uuid4()),
-            "title": "Call the family",
-            "assigneeId": str(ward.members["assignee"].id),
-        }
+    item_ids = [str(uuid.uuid4()) for _ in range(6)]
+    for item_id, client in zip(item_ids, itertools.cycle(stack.clients)):
+        body = {"id": item_id, "title": "Call the family", "assigneeId": str(ward.members["assignee"].id)}
         client.post("/action-items", json=body, headers=headers).raise_for_status()
 
     wait_until(lambda: session.scalar(select(Job.id).where(Job.finished_at.is_(None)).limit(1)) is None)
 
-    assert len(stack.mail.list_bodies(ward.accounts["assignee"].email)) == 6
+    mail_text = "".join(stack.mail.list_bodies(ward.accounts["assignee"].email))
+    assert [mail_text.count(item_id) for item_id in item_ids] == [1] * 6
