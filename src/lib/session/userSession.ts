@@ -4,6 +4,7 @@ import { ApiClient } from '../api/client';
 import { MutationQueue } from '../offline/MutationQueue';
 import { persistQueries } from '../offline/queryPersistence';
 import { getStorageKey, type OfflineStore, openOfflineStore } from '../offline/store';
+import { deleteLocalRecordings } from '../recording/LocalRecordingStore';
 import type { Services } from '../services/types';
 import type { Credentials } from './credentials';
 
@@ -66,12 +67,14 @@ export async function openUserSession(
   return { accountId, api, queryClient, store, queue, close };
 }
 
-/** Deletes the account's cached data. Its unsent edits stay unless `isAccountDeleted`. */
+/** Deletes the account's cached data. Its unsent edits and recordings stay unless `isAccountDeleted`. */
 export async function deleteStoredData(
-  { storage }: Services,
+  services: Services,
   accountId: string,
   isAccountDeleted: boolean,
 ): Promise<void> {
-  await storage.removeItem(getStorageKey('cache', accountId));
-  if (isAccountDeleted) await storage.removeItem(getStorageKey('queue', accountId));
+  await services.storage.removeItem(getStorageKey('cache', accountId));
+  if (!isAccountDeleted) return;
+  await services.storage.removeItem(getStorageKey('queue', accountId));
+  await deleteLocalRecordings(services, accountId);
 }
