@@ -4,20 +4,33 @@ import type { Page } from '@playwright/test';
 
 import { createApi, getApiUrl, setFailureSwitch } from './support/devApi';
 import { expect, openTab, test } from './support/fixtures';
-import { addItem, createMeeting, dragItemAbove, fetchAgenda, getItemRow, listItemTitles, pressButton } from './support/meetings';
+import {
+  addItem,
+  createMeeting,
+  dragItemAbove,
+  fetchAgenda,
+  getItemRow,
+  listItemTitles,
+  pressButton,
+} from './support/meetings';
 
 const TITLES = ['Budget', 'Youth trip', 'Service project'];
 const SYNC_DEADLINE_MS = 5_000;
 
 function waitForPoll(page: Page, status: number) {
-  return page.waitForResponse((response) => response.url().endsWith('/agenda') && response.status() === status);
+  return page.waitForResponse(
+    (response) => response.url().endsWith('/agenda') && response.status() === status,
+  );
 }
 
 function expectTitles(page: Page, titles: string[], timeout?: number) {
   return expect.poll(() => listItemTitles(page), { timeout, intervals: [100] }).toEqual(titles);
 }
 
-test('acceptance 4: an item dragged to the top reaches the other device within 5 seconds', async ({ ward, openApp }) => {
+test('acceptance 4: an item dragged to the top reaches the other device within 5 seconds', async ({
+  ward,
+  openApp,
+}) => {
   const meetingId = await createMeeting(createApi(ward.people.bishop), ward.seriesIds.council, TITLES);
   const leaderPage = await openApp(ward.people.bishop, `/meetings/${meetingId}`);
   const memberPage = await openApp(ward.people.councilMember, `/meetings/${meetingId}`);
@@ -36,7 +49,10 @@ test('a poll does not disturb a drag', async ({ ward, openApp }) => {
   const { items } = await fetchAgenda(api, meetingId);
 
   const dropItem = await dragItemAbove(page, 'Service project', 'Budget');
-  await Promise.all([waitForPoll(page, 200), api.call('DELETE /agenda-items/{item_id}', { path: { item_id: items[1]!.id } })]);
+  await Promise.all([
+    waitForPoll(page, 200),
+    api.call('DELETE /agenda-items/{item_id}', { path: { item_id: items[1]!.id } }),
+  ]);
   await expectTitles(page, ['Service project', 'Budget', 'Youth trip']);
   await dropItem();
 
@@ -64,7 +80,9 @@ test('phones with different clocks show the same elapsed time', async ({ ward, o
   await pressButton(leaderPage, 'Start meeting');
 
   await expect(async () => {
-    const [leaderTime, memberTime] = await Promise.all([leaderPage, memberPage].map((page) => page.getByRole('timer').textContent()));
+    const [leaderTime, memberTime] = await Promise.all(
+      [leaderPage, memberPage].map((page) => page.getByRole('timer').textContent()),
+    );
     expect(memberTime).toBe(leaderTime);
   }).toPass({ timeout: 20_000 });
 });
@@ -73,7 +91,10 @@ test('a meeting that was never opened is run offline, through a restart', async 
   const api = createApi(ward.people.bishop);
   const meetingId = await createMeeting(api, ward.seriesIds.council, TITLES);
   const nextWeek = new Date(Date.now() + 7 * 86_400_000).toISOString();
-  const nextMeetingId = await createMeeting(api, ward.seriesIds.council, [], { title: 'Next week', startsAt: nextWeek });
+  const nextMeetingId = await createMeeting(api, ward.seriesIds.council, [], {
+    title: 'Next week',
+    startsAt: nextWeek,
+  });
   const page = await openApp(ward.people.bishop);
   await expect(page.getByText('3 items · 15 min')).toBeVisible();
   await page.context().setOffline(true);
@@ -102,7 +123,9 @@ test('a meeting that was never opened is run offline, through a restart', async 
   expect((await fetchAgenda(api, meetingId)).meeting.status).toBe('scheduled');
 
   await page.unrouteAll();
-  await expect.poll(async () => (await fetchAgenda(api, meetingId)).meeting.status, { timeout: 30_000 }).toBe('review');
+  await expect
+    .poll(async () => (await fetchAgenda(api, meetingId)).meeting.status, { timeout: 30_000 })
+    .toBe('review');
   expect((await fetchAgenda(api, meetingId)).items).toMatchObject([
     { done: true, notes: 'Under budget', endedAt: expect.any(String) },
     { done: true },

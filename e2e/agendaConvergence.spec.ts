@@ -16,7 +16,20 @@ const PHONE_COUNT = 3;
 const deliveryArbitrary = fc.constantFrom<Delivery>('delivered', 'duplicated', 'requestLost', 'responseLost');
 const stepArbitrary = fc.record({
   phoneIndex: fc.nat(PHONE_COUNT - 1),
-  action: fc.constantFrom('add', 'add', 'notes', 'minutes', 'move', 'move', 'delete', 'undo', 'send', 'send', 'poll', 'restart'),
+  action: fc.constantFrom(
+    'add',
+    'add',
+    'notes',
+    'minutes',
+    'move',
+    'move',
+    'delete',
+    'undo',
+    'send',
+    'send',
+    'poll',
+    'restart',
+  ),
   itemChoice: fc.nat(20),
   anchorChoice: fc.nat(20),
   deliveries: fc.array(deliveryArbitrary, { minLength: 1, maxLength: 5 }),
@@ -83,32 +96,35 @@ test('offline edits from several phones converge, with no item lost or doubled',
   onlineManager.setOnline(false);
   const { bishop, president, councilMember } = ward.people;
 
-  const property = fc.asyncProperty(fc.array(stepArbitrary, { minLength: 30, maxLength: 60 }), async (steps) => {
-    const meetingId = await createMeeting(createApi(bishop), ward.seriesIds.council);
-    const acceptedMutations = new Map<string, Mutation>();
-    const phones = await Promise.all(
-      [bishop, president, councilMember].map((login) =>
-        SimulatedPhone.open({ login, isLeader: login !== councilMember, meetingId, acceptedMutations }),
-      ),
-    );
+  const property = fc.asyncProperty(
+    fc.array(stepArbitrary, { minLength: 30, maxLength: 60 }),
+    async (steps) => {
+      const meetingId = await createMeeting(createApi(bishop), ward.seriesIds.council);
+      const acceptedMutations = new Map<string, Mutation>();
+      const phones = await Promise.all(
+        [bishop, president, councilMember].map((login) =>
+          SimulatedPhone.open({ login, isLeader: login !== councilMember, meetingId, acceptedMutations }),
+        ),
+      );
 
-    for (const [stepIndex, step] of steps.entries()) {
-      const phone = phones[step.phoneIndex]!;
-      await performStep(phone, step, stepIndex);
-      const itemIds = phone.getAgenda().items.map(({ id }) => id);
-      expect(itemIds).toEqual([...new Set(itemIds)]);
-    }
-    for (const phone of phones) await phone.sendEdits(Array(steps.length).fill('delivered'));
+      for (const [stepIndex, step] of steps.entries()) {
+        const phone = phones[step.phoneIndex]!;
+        await performStep(phone, step, stepIndex);
+        const itemIds = phone.getAgenda().items.map(({ id }) => id);
+        expect(itemIds).toEqual([...new Set(itemIds)]);
+      }
+      for (const phone of phones) await phone.sendEdits(Array(steps.length).fill('delivered'));
 
-    const refusals = phones.flatMap((phone) => phone.listRefusals());
-    const editCount = phones.reduce((total, phone) => total + phone.editCount, 0);
-    expect(refusals.filter(({ errorCode }) => errorCode !== 'agenda_item_deleted')).toEqual([]);
-    expect(acceptedMutations.size + refusals.length).toBe(editCount);
-    for (const phone of phones) {
-      await phone.pollAgenda();
-      expect(phone.getAgenda().items).toMatchObject(computeExpectedItems(acceptedMutations.values()));
-    }
-  });
+      const refusals = phones.flatMap((phone) => phone.listRefusals());
+      const editCount = phones.reduce((total, phone) => total + phone.editCount, 0);
+      expect(refusals.filter(({ errorCode }) => errorCode !== 'agenda_item_deleted')).toEqual([]);
+      expect(acceptedMutations.size + refusals.length).toBe(editCount);
+      for (const phone of phones) {
+        await phone.pollAgenda();
+        expect(phone.getAgenda().items).toMatchObject(computeExpectedItems(acceptedMutations.values()));
+      }
+    },
+  );
 
   await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT, endOnFailure: true });
 });

@@ -7,7 +7,9 @@ import { addItem, createMeeting, fetchAgenda, listItemTitles, pressButton } from
 test('a new admin goes from an empty Home to a weekly meeting', async ({ openApp }) => {
   const login = await createAccount();
   const api = createApi(login);
-  await api.call('POST /orgs', { body: { name: 'Oak Hills Ward', unitType: 'ward', timeZone: 'America/Denver', displayName: 'Sam Reed' } });
+  await api.call('POST /orgs', {
+    body: { name: 'Oak Hills Ward', unitType: 'ward', timeZone: 'America/Denver', displayName: 'Sam Reed' },
+  });
   const page = await openApp(login);
   await expect(page.getByText('No meetings yet')).toBeVisible();
 
@@ -21,10 +23,18 @@ test('a new admin goes from an empty Home to a weekly meeting', async ({ openApp
   expect(await api.call('GET /series', {})).toMatchObject([{ name: 'Ward Council', type: 'council' }]);
 });
 
-test('a meeting created offline has its standing items, and edits of them reach the server', async ({ ward, openApp }) => {
+test('a meeting created offline has its standing items, and edits of them reach the server', async ({
+  ward,
+  openApp,
+}) => {
   const api = createApi(ward.people.bishop);
-  const standingItems = [{ id: randomUUID(), title: 'Closing prayer', presenterId: null, minutes: 2, isClosing: true }];
-  await api.call('PUT /series-schedules/{series_id}', { path: { series_id: ward.seriesIds.council }, body: { recurrence: null, standingItems } });
+  const standingItems = [
+    { id: randomUUID(), title: 'Closing prayer', presenterId: null, minutes: 2, isClosing: true },
+  ];
+  await api.call('PUT /series-schedules/{series_id}', {
+    path: { series_id: ward.seriesIds.council },
+    body: { recurrence: null, standingItems },
+  });
   const page = await openApp(ward.people.bishop);
   await expect(page.getByText('No meetings yet')).toBeVisible();
   await page.waitForLoadState('networkidle');

@@ -42,9 +42,16 @@ test('live agenda', async ({ sampleWard, openApp }) => {
   const path = { meeting_id: meetingId };
   const itemIds = (await fetchAgenda(api, meetingId)).items.map(({ id }) => id);
   const getPastTime = (minutes: number) => new Date(Date.now() - minutes * 60_000).toISOString();
-  await api.call('POST /meetings/{meeting_id}/start', { path, body: { occurredAt: getPastTime(13), itemId: itemIds[0] } });
+  await api.call('POST /meetings/{meeting_id}/start', {
+    path,
+    body: { occurredAt: getPastTime(13), itemId: itemIds[0] },
+  });
   for (const [index, minutes] of [11.5, 4].entries()) {
-    const body = { occurredAt: getPastTime(minutes), itemId: itemIds[index + 1]!, finishedItemId: itemIds[index] };
+    const body = {
+      occurredAt: getPastTime(minutes),
+      itemId: itemIds[index + 1]!,
+      finishedItemId: itemIds[index],
+    };
     await api.call('PUT /meetings/{meeting_id}/current-item', { path, body });
   }
 

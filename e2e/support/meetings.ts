@@ -16,9 +16,16 @@ export async function createMeeting(
   fields: Partial<Schemas['MeetingCreate']> = {},
 ) {
   const meetingId = randomUUID();
-  const body = { id: meetingId, seriesId, title: 'Ward Council', startsAt: new Date().toISOString(), ...fields };
+  const body = {
+    id: meetingId,
+    seriesId,
+    title: 'Ward Council',
+    startsAt: new Date().toISOString(),
+    ...fields,
+  };
   await api.call('POST /meetings', { body });
-  for (const title of itemTitles) await api.call('POST /agenda-items', { body: { id: randomUUID(), meetingId, title } });
+  for (const title of itemTitles)
+    await api.call('POST /agenda-items', { body: { id: randomUUID(), meetingId, title } });
   return meetingId;
 }
 
@@ -32,11 +39,13 @@ export function getItemRow(page: Page, title: string) {
 
 /** Returns the titles from top to bottom. The sortable list positions its rows absolutely. */
 export function listItemTitles(page: Page) {
-  return page.getByTestId('agenda-item').evaluateAll((rows) =>
-    rows
-      .sort((first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top)
-      .map((row) => row.querySelector('[role=button] > *')?.textContent),
-  );
+  return page
+    .getByTestId('agenda-item')
+    .evaluateAll((rows) =>
+      rows
+        .sort((first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top)
+        .map((row) => row.querySelector('[role=button] > *')?.textContent),
+    );
 }
 
 /** Drags an item's handle with a finger to the top of another item. Returns a function that lifts the finger. */

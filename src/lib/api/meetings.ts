@@ -1,8 +1,8 @@
 import { i18n } from '../../locales';
-import { DATE_FORMAT, fromZonedTime, toZonedTime } from '../dates';
+import { fromZonedTime } from '../dates';
 import { useEnqueueMutation } from '../offline/hooks';
 import { useServices } from '../services/ServicesContext';
-import { MINUTE_MS, useServerTime } from '../useServerTime';
+import { useToday } from '../useToday';
 import { useAgenda } from './agenda';
 import { applyMeetingMutation, buildCreatedMeeting } from './agendaMutations';
 import type { Mutation, Schemas } from './endpoints';
@@ -20,7 +20,7 @@ export function isPlanned({ status }: MeetingSummary): boolean {
   return status === 'draft' || status === 'scheduled';
 }
 
-export function hasEnded({ status }: MeetingSummary): boolean {
+export function hasEnded({ status }: { status: MeetingStatus }): boolean {
   return status === 'processing' || status === 'review' || status === 'approved';
 }
 
@@ -58,7 +58,7 @@ export function useMeetingList(
   { seriesId, isEnabled = true }: { seriesId?: string; isEnabled?: boolean } = {},
 ): ListState<MeetingSummary> {
   const { timeZone } = useCurrentMember();
-  const today = toZonedTime(useServerTime(MINUTE_MS), timeZone).format(DATE_FORMAT);
+  const today = useToday();
   const list = useMeetingPages({ period, seriesId }, isEnabled);
   // Offline, a series filter is applied to the unfiltered list, and a meeting that ended is still
   // in the cached upcoming list.

@@ -3,12 +3,16 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 
-import { Button, Card, EmptyState, QueryPlaceholder, Screen, Section, StaleNotice } from '../../components';
+import { Button, QueryPlaceholder, Screen, Section, StaleNotice } from '../../components';
 import { type Agenda, type AgendaItem, useAgenda } from '../../lib/api/agenda';
 import { useCurrentMember } from '../../lib/api/me';
 import { isPlanned } from '../../lib/api/meetings';
 import type { QueryState } from '../../lib/api/queryState';
+import { SeriesActionsSection } from '../actions/SeriesActionsSection';
 import { useMeetingSeries } from '../meetings/useMeetingSeries';
+import { RecordingPanel } from '../recorder/RecordingPanel';
+import { SacramentProgramme } from '../sacrament/SacramentProgramme';
+import { WardBusiness } from '../sacrament/WardBusiness';
 import { AgendaItemList } from './AgendaItemList';
 import { AgendaItemSheet } from './AgendaItemSheet';
 import { AgendaMenu } from './AgendaMenu';
@@ -43,7 +47,7 @@ export function AgendaContent({ meetingId }: { meetingId: string }): ReactElemen
 function LoadedAgenda({ agenda, query }: { agenda: Agenda; query: QueryState<Agenda> }) {
   const { t } = useTranslation();
   const { isLeader } = useCurrentMember();
-  const { meeting, items } = agenda;
+  const { meeting } = agenda;
   const series = useMeetingSeries(meeting);
   const controls = useItemControls(agenda);
   const marks = useMarks(meeting);
@@ -51,6 +55,9 @@ function LoadedAgenda({ agenda, query }: { agenda: Agenda; query: QueryState<Age
   // Sheets open from here, so that a polled change of status or item never unmounts one.
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const isLive = meeting.status === 'live';
+  const isSacrament = series?.type === 'sacrament';
+  const showsProgramme = isSacrament && !isLive;
+  const hasFooter = isPlanned(meeting) && (isLeader || !showsProgramme);
   const currentMarks = marks.filter(({ agendaItemId }) => agendaItemId === meeting.currentItemId);
   const earlierMarks = marks.filter((mark) => !currentMarks.includes(mark));
 
@@ -67,50 +74,52 @@ function LoadedAgenda({ agenda, query }: { agenda: Agenda; query: QueryState<Age
     <Screen
       scrollRef={scrollRef}
       onRefresh={query.refetch}
-      footer={isPlanned(meeting) && <PlanningFooter agenda={agenda} onAddItem={openNewItem} />}
+      footer={
+        hasFooter && <PlanningFooter agenda={agenda} onAddItem={showsProgramme ? undefined : openNewItem} />
+      }
     >
       <StaleNotice query={query} />
       <StatusNotice meeting={meeting} />
       {isLive ? (
         <>
+          <RecordingPanel meetingId={meeting.id} />
           <LivePanel
             agenda={agenda}
             controls={controls}
             onEditNotes={(item) => setSheet({ type: 'item', item, isNotesOnly: true })}
             onEnd={openEndSheet}
           />
-          <MarkButtons agenda={agenda} />
+          {isSacrament ? (
+            <WardBusiness meetingId={meeting.id} isHiddenWhenEmpty />
+          ) : (
+            <MarkButtons agenda={agenda} />
+          )}
           <MarkList agenda={agenda} marks={currentMarks} onOpenMark={openMark} />
         </>
       ) : (
         <SummaryCard agenda={agenda} />
       )}
-      <Section
-        title={t('agenda.title')}
-        action={isLive ? { label: t('agenda.addItem'), icon: 'add', onPress: openNewItem } : undefined}
-      >
-        {items.length > 0 ? (
+      {showsProgramme ? (
+        <SacramentProgramme meetingId={meeting.id} />
+      ) : (
+        <Section
+          title={t('agenda.title')}
+          action={isLive ? { label: t('agenda.addItem'), icon: 'add', onPress: openNewItem } : undefined}
+        >
           <AgendaItemList
             agenda={agenda}
             controls={controls}
             scrollRef={scrollRef}
             onOpenItem={(item) => setSheet({ type: controls.canEdit(item) ? 'item' : 'details', item })}
           />
-        ) : (
-          <Card>
-            <EmptyState
-              icon="list-outline"
-              title={t('agenda.empty.title')}
-              message={controls.canAdd ? t('agenda.empty.message') : undefined}
-            />
-          </Card>
-        )}
-      </Section>
+        </Section>
+      )}
       {isLive && earlierMarks.length > 0 && (
         <Section title={t('agenda.marks.earlier')}>
           <MarkList agenda={agenda} marks={earlierMarks} onOpenMark={openMark} />
         </Section>
       )}
+      {!isSacrament && (isPlanned(meeting) || isLive) && <SeriesActionsSection seriesId={meeting.seriesId} />}
       {meeting.startedAt && <Attendance agenda={agenda} />}
       {isLive && isLeader && (
         <Button

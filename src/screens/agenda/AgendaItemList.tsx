@@ -1,8 +1,10 @@
 import { type ComponentRef, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 
+import { Card, EmptyState } from '../../components';
 import type { Agenda, AgendaItem } from '../../lib/api/agenda';
 import { useCurrentMember } from '../../lib/api/me';
 import { useGetMemberName } from '../../lib/api/members';
@@ -28,6 +30,7 @@ export function AgendaItemList({
   scrollRef,
   onOpenItem,
 }: AgendaItemListProps): ReactElement {
+  const { t } = useTranslation();
   const { timeZone } = useCurrentMember();
   const getMemberName = useGetMemberName();
   // Polled changes wait until the drag ends.
@@ -41,6 +44,17 @@ export function AgendaItemList({
     setAgendaAtDragStart(null);
   }
 
+  if (items.length === 0) {
+    return (
+      <Card>
+        <EmptyState
+          icon="list-outline"
+          title={t('agenda.empty.title')}
+          message={controls.canAdd ? t('agenda.empty.message') : undefined}
+        />
+      </Card>
+    );
+  }
   return (
     <Sortable.Grid
       data={items}

@@ -67,7 +67,12 @@ export function AgendaMenu({ agenda, onEnd }: { agenda: Agenda; onEnd: () => voi
         icon: 'repeat-outline',
         onPress: () => navigation.navigate('SeriesSchedule', { seriesId }),
       },
-      { label: t('agenda.menu.print'), icon: 'print-outline', onPress: () => setOverlay('print') },
+      // A sacrament meeting's programme has its own documents.
+      !isSacrament && {
+        label: t('agenda.menu.print'),
+        icon: 'print-outline',
+        onPress: () => setOverlay('print'),
+      },
       isPlanned(meeting) && {
         label: t('agenda.menu.calendar'),
         icon: 'calendar-outline',

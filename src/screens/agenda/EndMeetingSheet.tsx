@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, CheckRow, RowGroup, Section, Sheet, Text } from '../../components';
 import { type Agenda, useAgendaItemActions, useLiveActions } from '../../lib/api/agenda';
+import { useLocalRecordings } from '../../lib/recording/hooks';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useMeetingSeries } from '../meetings/useMeetingSeries';
 
@@ -13,6 +14,7 @@ export function EndMeetingSheet({ agenda, onClose }: { agenda: Agenda; onClose: 
   const { endMeeting } = useLiveActions(agenda);
   const [finishedIds, setFinishedIds] = useState<string[]>([]);
   const { meeting, items } = agenda;
+  const hasUnsentAudio = useLocalRecordings().some(({ meetingId }) => meetingId === meeting.id);
   const isSacrament = useMeetingSeries(meeting)?.type === 'sacrament';
   const carriedItems = items.filter(
     ({ done, origin }) => !isSacrament && !done && origin !== 'opening' && origin !== 'closing',
@@ -22,7 +24,7 @@ export function EndMeetingSheet({ agenda, onClose }: { agenda: Agenda; onClose: 
     for (const item of carriedItems) if (finishedIds.includes(item.id)) updateItem(item, { done: true });
     endMeeting();
     onClose();
-    navigation.replace('Meeting', { meetingId: meeting.id });
+    navigation.replace(hasUnsentAudio ? 'Processing' : 'Meeting', { meetingId: meeting.id });
   }
 
   return (

@@ -10,7 +10,7 @@ import { ButtonRow } from './ButtonRow';
 
 interface PlanningFooterProps {
   agenda: Agenda;
-  onAddItem: () => void;
+  onAddItem?: () => void;
 }
 
 /** The main actions of a draft or scheduled meeting. */
@@ -31,12 +31,14 @@ export function PlanningFooter({ agenda, onAddItem }: PlanningFooterProps): Reac
   return (
     <>
       <ButtonRow>
-        <Button
-          label={t('agenda.addItem')}
-          icon="add"
-          variant={isLeader ? 'secondary' : 'primary'}
-          onPress={onAddItem}
-        />
+        {onAddItem && (
+          <Button
+            label={t('agenda.addItem')}
+            icon="add"
+            variant={isLeader ? 'secondary' : 'primary'}
+            onPress={onAddItem}
+          />
+        )}
         {isLeader && meeting.status === 'draft' && (
           <Button label={t('agenda.schedule')} onPress={() => scheduleMeeting(meeting)} />
         )}

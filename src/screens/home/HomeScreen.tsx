@@ -19,6 +19,7 @@ import { useSchedules } from '../../lib/api/schedules';
 import { DATE_FORMAT, DISPLAY_FORMATS, toZonedTime } from '../../lib/dates';
 import { MINUTE_MS, useServerTime } from '../../lib/useServerTime';
 import type { ScreenProps } from '../../navigation/types';
+import { MyActionsSection } from '../actions/MyActionsSection';
 import { MeetingRow } from '../meetings/MeetingRow';
 import { MeetingPrefetcher, selectPrefetchedMeetings } from './MeetingPrefetcher';
 import { SetupSection } from './SetupSection';
@@ -94,6 +95,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           </RowGroup>
         </Section>
       )}
+      <MyActionsSection />
       {selectPrefetchedMeetings(meetings).map((meeting) => (
         <MeetingPrefetcher key={meeting.id} meeting={meeting} />
       ))}

@@ -6,9 +6,10 @@ import { useCurrentMember } from '../../lib/api/me';
 import { useMeetingActions } from '../../lib/api/meetings';
 import { findSchedule, useSaveSchedule, useSchedules } from '../../lib/api/schedules';
 import type { Series } from '../../lib/api/series';
-import { addDays, fromZonedTime, getToday } from '../../lib/dates';
+import { addDays, fromZonedTime } from '../../lib/dates';
 import { useEnqueueMutation } from '../../lib/offline/hooks';
 import { useServices } from '../../lib/services/ServicesContext';
+import { useToday } from '../../lib/useToday';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { MeetingFields, type MeetingValues } from './MeetingFields';
 import { DEFAULT_TIME, formatWeekday, getWeekday, getWeekOfMonth, type Repetition } from './recurrence';
@@ -30,7 +31,7 @@ export function NewMeetingForm({ seriesList, initialSeriesId }: NewMeetingFormPr
   const enqueueMutation = useEnqueueMutation();
   const schedules = useSchedules().data;
 
-  const [today] = useState(() => getToday(timeZone));
+  const today = useToday();
   const [series, setSeries] = useState<SeriesChoice>(
     () =>
       seriesList.find(({ id }) => id === initialSeriesId) ??

@@ -13,8 +13,8 @@ import {
 import { useCurrentMember } from '../../lib/api/me';
 import { findSchedule, type SeriesSchedule, useSaveSchedule, useSchedules } from '../../lib/api/schedules';
 import { useSeriesList } from '../../lib/api/series';
-import { getToday } from '../../lib/dates';
 import { useServices } from '../../lib/services/ServicesContext';
+import { useToday } from '../../lib/useToday';
 import type { ScreenProps } from '../../navigation/types';
 import { LeadersOnlyState } from './LeadersOnlyState';
 import { isRuleComplete, RecurrenceFields } from './RecurrenceFields';
@@ -24,11 +24,11 @@ export function SeriesScheduleScreen({ navigation, route }: ScreenProps<'SeriesS
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { showMessage } = useSnackbar();
-  const { isLeader, timeZone } = useCurrentMember();
+  const { isLeader } = useCurrentMember();
   const saveSchedule = useSaveSchedule();
   const seriesQuery = useSeriesList();
   const schedulesQuery = useSchedules();
-  const [today] = useState(() => getToday(timeZone));
+  const today = useToday();
   const [edits, setEdits] = useState<Partial<SeriesSchedule> | null>(null);
   const { discardDialog, allowLeaving } = useDiscardGuard(edits !== null);
   const series = seriesQuery.data?.find(({ id }) => id === route.params.seriesId);

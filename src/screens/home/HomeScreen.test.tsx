@@ -1,0 +1,73 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import type { Meeting } from '../../lib/api/meetings';
+import type { Member } from '../../lib/api/members';
+import type { RecordedRequest } from '../../testing/fakeApi';
+import { buildAgenda, buildMeeting } from '../../testing/meetingFixtures';
+import { renderScreen } from '../../testing/renderScreen';
+import { HomeScreen } from './HomeScreen';
+
+function buildFutureMeetings(...overrides: Partial<Meeting>[]) {
+  return overrides.map((fields, index) =>
+    buildMeeting({
+      id: `meeting-${index}`,
+      title: `Meeting ${index}`,
+      startsAt: `2099-01-1${index}T15:00:00Z`,
+      ...fields,
+    }),
+  );
+}
+
+function renderHome(meetings: Meeting[], role: Member['role'] = 'leader') {
+  return renderScreen(HomeScreen, {
+    role,
+    handlers: {
+      'GET /meetings': ({ query }: RecordedRequest) => ({
+        items: query.period === 'upcoming' ? meetings : [],
+        nextCursor: null,
+      }),
+      'GET /meetings/{meeting_id}/agenda': buildAgenda(),
+      'GET /action-items': { items: [], nextCursor: null },
+    },
+  });
+}
+
+async function findMeetingTitles() {
+  return (await screen.findAllByText(/^Meeting \d/)).map(({ children }) => children[0]);
+}
+
+test.each([
+  { role: 'leader', buttonCount: 1 },
+  { role: 'member', buttonCount: 0 },
+] as const)(
+  'an empty Home gives a $role $buttonCount Create meeting buttons',
+  async ({ role, buttonCount }) => {
+    await renderHome([], role);
+    await screen.findByText('No meetings yet');
+    expect(screen.queryAllByRole('button', { name: 'Create meeting' })).toHaveLength(buttonCount);
+  },
+);
+
+test('the next three meetings put a live one first and skip a cancelled one', async () => {
+  await renderHome(buildFutureMeetings({}, { status: 'cancelled' }, {}, {}, { status: 'live' }));
+  expect(await findMeetingTitles()).toEqual(['Meeting 4', 'Meeting 0', 'Meeting 2']);
+});
+
+test('the next agenda of each series is prefetched', async () => {
+  const { api } = await renderHome(buildFutureMeetings({}, {}, {}, {}, {}, { seriesId: 'series-other' }));
+  await waitFor(() =>
+    expect(api.getRequests('GET /meetings/{meeting_id}/agenda').map(({ url }) => url)).toContain(
+      '/meetings/meeting-5/agenda',
+    ),
+  );
+});
+
+test('a meeting that ended offline waits for review', async () => {
+  const { session } = await renderHome(buildFutureMeetings({ status: 'live' }));
+  await screen.findByText('Happening now');
+  const request = { path: { meeting_id: 'meeting-0' }, body: { occurredAt: '2099-01-10T16:00:00Z' } };
+  await act(async () =>
+    session.queue.enqueue({ endpoint: 'POST /meetings/{meeting_id}/end', ...request }, { label: 'End' }),
+  );
+  expect(await screen.findByRole('button', { name: /Meeting 0.*In review/ })).toBeOnTheScreen();
+});
