@@ -9,6 +9,7 @@ from fastapi import APIRouter
 from councilbook.core.clock import get_current_time
 from councilbook.core.schemas import ApiModel
 from councilbook.http.dependencies import OwnerSession
+from councilbook.meetings.models import MeetingStatus
 from councilbook.meetings.status import update_ended_status
 from councilbook.recordings.models import CaptureState, ProcessingErrorCode, RecordingState
 from councilbook.recordings.queries import lock_recording
@@ -43,12 +44,12 @@ def step_recording(recording_id: UUID, body: ProcessingStep, session: OwnerSessi
     state = body.state or NEXT_STATES.get(recording.state, recording.state)
     values: dict[str, Any] = {"state": state, "error": body.error, "capture_state": CaptureState.STOPPED}
     if state not in (RecordingState.LOCAL, RecordingState.UPLOADING):
-        is_finished = state not in NEXT_STATES
+        has_job = state in NEXT_STATES and meeting.status != MeetingStatus.APPROVED
         values |= {
             "uploaded_at": get_current_time(),
             "size_bytes": 22_500_000,
             "duration_sec": 47 * 60,
-            "run_id": None if is_finished else uuid.uuid4(),
+            "run_id": uuid.uuid4() if has_job else None,
             "progress_percent": 62 if state == RecordingState.TRANSCRIBING else 0,
         }
     if state in (RecordingState.DRAFTING, RecordingState.READY) and recording.has_speech is None:

@@ -9,6 +9,7 @@ export type Recording = Schemas['RecordingRead'];
 export type RecordingState = Schemas['RecordingState'];
 
 const POLL_INTERVAL_MS = 3_000;
+const RUNNING_STATES: readonly RecordingState[] = ['transcribing', 'drafting'];
 const FINISHED_STATES: readonly RecordingState[] = ['ready', 'failed', 'discarded'];
 
 export function isFinished({ state }: Pick<Recording, 'state'>): boolean {
@@ -56,8 +57,8 @@ function applyRecordingMutation(items: Recording[], mutation: Mutation, meetingI
 }
 
 /**
- * A meeting's recordings, oldest first. It polls while one is unfinished, unless `refetchKey`
- * (the meeting's revision) is given.
+ * A meeting's recordings, oldest first. Pass the meeting's revision as `refetchKey` to follow
+ * every change of state. It also polls while the server is working on one, for the percentage.
  */
 export function useRecordings(
   meetingId: string,
@@ -77,7 +78,7 @@ export function useRecordings(
     },
   );
   const recordings = query.data?.items;
-  const needsPolling = refetchKey === undefined && !(recordings ?? []).every(isFinished);
+  const needsPolling = recordings?.some(({ state }) => RUNNING_STATES.includes(state)) ?? false;
   if (needsPolling !== isPolling) setIsPolling(needsPolling);
   return { ...query, data: recordings };
 }

@@ -25,7 +25,7 @@ function NextStepButton({ meeting: { id: meetingId, status } }: { meeting: Meeti
         <Button variant="secondary" label={t('recorder.processing.openDraft')} onPress={open('Review')} />
       );
     case 'review':
-      return <Button label={t('recorder.processing.openReview')} onPress={open('Meeting')} />;
+      return <Button label={t('recorder.processing.openReview')} onPress={open('Review')} />;
     case 'approved':
       return (
         <Button variant="secondary" label={t('recorder.processing.openMinutes')} onPress={open('Meeting')} />
@@ -43,7 +43,7 @@ export function ProcessingScreen({ route }: ScreenProps<'Processing'>): ReactEle
   const { t } = useTranslation();
   const { isLeader, timeZone } = useCurrentMember();
   const meetingQuery = useMeeting(meetingId, { isPolling: true });
-  const recordingsQuery = useRecordings(meetingId);
+  const recordingsQuery = useRecordings(meetingId, { refetchKey: meetingQuery.data?.revision });
   const meeting = meetingQuery.data;
   const unsent = useLocalRecordings().filter(
     (recording) => recording.meetingId === meetingId && recording.status !== 'capturing',

@@ -92,3 +92,12 @@ test('the tap that launched the app is reported once', () => {
   emitResponse();
   expect(listener).toHaveBeenCalledTimes(1);
 });
+
+test('show presents a notification without cancelling the reminders', async () => {
+  const notifications = createNotifications();
+  await notifications.replaceScheduled([createReminder(1)]);
+
+  await notifications.show({ id: 'recorder', title: 'Title', body: 'Body', url: URL });
+
+  expect([...mockScheduledIds]).toEqual(['1', 'recorder']);
+});
