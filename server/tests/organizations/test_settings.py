@@ -89,3 +89,11 @@ def test_audit_log_names_the_meeting(admin, ward, session):
 
 def test_leader_cannot_read_the_audit_log(bishop):
     assert get_error(bishop.get("/audit-events")) == (403, "forbidden")
+
+
+def test_time_zone_list_has_cities_and_no_aliases(newcomer):
+    time_zones = set(newcomer.get("/time-zones").json())
+    assert time_zones & {"America/Denver", "Pacific/Apia", "US/Mountain"} == {
+        "America/Denver",
+        "Pacific/Apia",
+    }

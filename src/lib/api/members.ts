@@ -6,6 +6,9 @@ import type { QueryState } from './queryState';
 import { useApiQuery } from './useApiQuery';
 
 export type Member = Schemas['MemberRead'];
+export type Role = Schemas['Role'];
+
+export const ROLES: Role[] = ['member', 'leader', 'admin'];
 
 const MEMBERS_STALE_TIME_MS = 60_000;
 
@@ -43,4 +46,13 @@ export function useAddMember(): (displayName: string) => string {
     );
     return id;
   };
+}
+
+/** For admins. Returns a count of a member's open action items, optionally within one series. */
+export function useCountOpenItems(): (memberId: string, seriesId?: string) => number {
+  const counts = useApiQuery('GET /open-item-counts', {}).data ?? [];
+  return (memberId, seriesId) =>
+    counts
+      .filter((count) => count.memberId === memberId && (!seriesId || count.seriesId === seriesId))
+      .reduce((total, { itemCount }) => total + itemCount, 0);
 }

@@ -1,5 +1,64 @@
-import type { ReactNode } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import { AppState, StyleSheet, View } from 'react-native';
 
-export function AppLock({ children }: { children: ReactNode }): ReactNode {
-  return children;
+import { useServices } from '../../lib/services/ServicesContext';
+import { useUserSession } from '../../lib/session/UserSessionContext';
+import { AppLockController } from './AppLockController';
+import { LockScreen } from './LockScreen';
+
+interface AppLockSetting {
+  isEnabled: boolean;
+  setEnabled: (isEnabled: boolean) => Promise<void>;
 }
+
+const AppLockContext = createContext<AppLockSetting | null>(null);
+
+/** Mounts `children` at the first unlock. After that it only covers them, so nothing loses its state. */
+export function AppLock({ children }: { children: ReactNode }): ReactElement {
+  const services = useServices();
+  const { accountId } = useUserSession();
+  const [controller] = useState(() => new AppLockController(services, accountId));
+  const { isEnabled, status, wasEverUnlocked } = useSyncExternalStore(
+    controller.subscribe,
+    controller.getState,
+  );
+  const isCovered = status === 'covered' || status === 'locked';
+
+  useEffect(() => {
+    void controller.loadPreference();
+    const subscription = AppState.addEventListener('change', controller.handleAppState);
+    return () => subscription.remove();
+  }, [controller]);
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    const { deviceLock, crashReporter } = services;
+    deviceLock.setAppSwitcherHidden(true).catch(crashReporter.reportError);
+    return () => void deviceLock.setAppSwitcherHidden(false).catch(crashReporter.reportError);
+  }, [isEnabled, services]);
+
+  return (
+    <AppLockContext value={{ isEnabled, setEnabled: (value) => controller.setEnabled(value) }}>
+      <View aria-hidden={isCovered} style={styles.content}>
+        {wasEverUnlocked && children}
+      </View>
+      {isCovered && <LockScreen onUnlock={controller.unlock} />}
+    </AppLockContext>
+  );
+}
+
+export function useAppLockSetting(): AppLockSetting {
+  const setting = use(AppLockContext);
+  if (!setting) throw new Error('useAppLockSetting requires an AppLock ancestor');
+  return setting;
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

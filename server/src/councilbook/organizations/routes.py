@@ -7,7 +7,7 @@ from fastapi import APIRouter, Query, Response
 from councilbook.auth.dependencies import AdminRequest, CurrentAccount, MemberRequest
 from councilbook.core.pagination import Page, PageQuery
 from councilbook.http.dependencies import OwnerSession
-from councilbook.organizations import account_deletion, accounts, audit, export, members, settings
+from councilbook.organizations import account_deletion, accounts, audit, export, members, settings, time_zones
 from councilbook.organizations.invite_routes import router as invite_router
 from councilbook.organizations.member_routes import router as member_router
 from councilbook.organizations.schemas import (
@@ -57,6 +57,11 @@ def export_records(org_id: UUID, context: AdminRequest) -> Response:
     """Returns one array per table, without audio, invite codes or account ids. The export is logged."""
     document = export.export_records(context.session, context.actor, org_id)
     return Response(document, media_type="application/json")
+
+
+@router.get("/time-zones")
+def list_time_zones(_: CurrentAccount) -> list[str]:
+    return time_zones.list_time_zones()
 
 
 @router.get("/audit-events")

@@ -1,0 +1,25 @@
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, Screen } from '../../components';
+import { useCurrentMember } from '../../lib/api/me';
+
+/** Returns a screen that shows `AdminScreen` to admins, and the reason to anyone else. */
+export function restrictToAdmin<Props extends object>(AdminScreen: ComponentType<Props>): ComponentType<Props> {
+  return function RestrictedScreen(props: Props): ReactElement {
+    const { t } = useTranslation();
+    const { isAdmin } = useCurrentMember();
+    if (isAdmin) return <AdminScreen {...props} />;
+
+    return (
+      <Screen>
+        <EmptyState
+          icon="lock-closed-outline"
+          tint="neutral"
+          title={t('settings.adminOnly.title')}
+          message={t('settings.adminOnly.message')}
+        />
+      </Screen>
+    );
+  };
+}
