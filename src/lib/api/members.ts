@@ -15,7 +15,10 @@ const MEMBERS_STALE_TIME_MS = 60_000;
 function applyMemberMutation(members: Member[], mutation: Mutation): Member[] {
   if (mutation.endpoint !== 'POST /members' || members.some(({ id }) => id === mutation.body.id))
     return members;
-  return [...members, { ...mutation.body, role: 'member', active: true, hasAccount: false, isAnonymized: false, email: null }];
+  return [
+    ...members,
+    { ...mutation.body, role: 'member', active: true, hasAccount: false, isAnonymized: false, email: null },
+  ];
 }
 
 /** Includes deactivated members, whose names past records still show. */

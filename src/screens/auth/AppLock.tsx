@@ -1,17 +1,11 @@
-import {
-  createContext,
-  type ReactElement,
-  type ReactNode,
-  use,
-  useEffect,
-  useState,
-  useSyncExternalStore,
-} from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 
+import { useStoreValue } from '../../lib/recording/ValueStore';
 import { useServices } from '../../lib/services/ServicesContext';
 import { useUserSession } from '../../lib/session/UserSessionContext';
 import { AppLockController } from './AppLockController';
+import { InviteLinkDialog } from './InviteLinkDialog';
 import { LockScreen } from './LockScreen';
 
 interface AppLockSetting {
@@ -26,10 +20,7 @@ export function AppLock({ children }: { children: ReactNode }): ReactElement {
   const services = useServices();
   const { accountId } = useUserSession();
   const [controller] = useState(() => new AppLockController(services, accountId));
-  const { isEnabled, status, wasEverUnlocked } = useSyncExternalStore(
-    controller.subscribe,
-    controller.getState,
-  );
+  const { isEnabled, status, wasEverUnlocked } = useStoreValue(controller.state);
   const isCovered = status === 'covered' || status === 'locked';
 
   useEffect(() => {
@@ -50,6 +41,7 @@ export function AppLock({ children }: { children: ReactNode }): ReactElement {
       <View aria-hidden={isCovered} style={styles.content}>
         {wasEverUnlocked && children}
       </View>
+      {status === 'unlocked' && <InviteLinkDialog />}
       {isCovered && <LockScreen onUnlock={controller.unlock} />}
     </AppLockContext>
   );

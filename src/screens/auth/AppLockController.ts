@@ -1,6 +1,7 @@
 import type { AppStateStatus } from 'react-native';
 
-import type { Services, Unsubscribe } from '../../lib/services/types';
+import { ValueStore } from '../../lib/recording/ValueStore';
+import type { Services } from '../../lib/services/types';
 import { i18n } from '../../locales';
 
 /** A shorter absence, such as a visit to the share sheet, needs no unlocking. */
@@ -17,10 +18,13 @@ export function getLockStorageKey(accountId: string): string {
   return `appLock.${accountId}`;
 }
 
-/** The device lock's preference and state. An external store for `useSyncExternalStore`. */
+/** The device lock's preference and state. */
 export class AppLockController {
-  private state: AppLockState = { isEnabled: false, status: 'loading', wasEverUnlocked: false };
-  private readonly listeners = new Set<() => void>();
+  readonly state = new ValueStore<AppLockState>({
+    isEnabled: false,
+    status: 'loading',
+    wasEverUnlocked: false,
+  });
   private readonly storageKey: string;
   private coveredAt = 0;
   private isAuthenticating = false;
@@ -32,13 +36,6 @@ export class AppLockController {
     this.storageKey = getLockStorageKey(accountId);
   }
 
-  getState = (): AppLockState => this.state;
-
-  subscribe = (listener: () => void): Unsubscribe => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
-
   async loadPreference(): Promise<void> {
     // An unreadable preference locks the app.
     const isEnabled = await this.services.secureStore.getItem(this.storageKey).then(Boolean, () => true);
@@ -47,12 +44,13 @@ export class AppLockController {
   }
 
   handleAppState = (appState: AppStateStatus): void => {
+    const { isEnabled, status } = this.state.getValue();
     // Android's passcode prompt is another activity, which sends the app to the background.
-    if (!this.state.isEnabled || this.isAuthenticating) return;
-    if (appState === 'background' && this.state.status === 'unlocked') {
+    if (!isEnabled || this.isAuthenticating) return;
+    if (appState === 'background' && status === 'unlocked') {
       this.coveredAt = Date.now();
       this.updateState({ status: 'covered' });
-    } else if (appState === 'active' && this.state.status === 'covered') {
+    } else if (appState === 'active' && status === 'covered') {
       const absenceMs = Date.now() - this.coveredAt;
       const isWithinGracePeriod = absenceMs >= 0 && absenceMs < GRACE_PERIOD_MS;
       this.updateState({ status: isWithinGracePeriod ? 'unlocked' : 'locked' });
@@ -88,8 +86,7 @@ export class AppLockController {
   }
 
   private updateState(changes: Partial<AppLockState>): void {
-    const wasEverUnlocked = this.state.wasEverUnlocked || changes.status === 'unlocked';
-    this.state = { ...this.state, ...changes, wasEverUnlocked };
-    this.listeners.forEach((listener) => listener());
+    const state = { ...this.state.getValue(), ...changes };
+    this.state.setValue({ ...state, wasEverUnlocked: state.wasEverUnlocked || state.status === 'unlocked' });
   }
 }

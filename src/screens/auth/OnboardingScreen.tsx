@@ -9,10 +9,12 @@ import { useSignOut } from '../../lib/session/UserSessionContext';
 import { DeleteAccountDialog } from '../settings/DeleteAccountDialog';
 import { AuthPage } from './AuthPage';
 import { OrganizationSetup } from './OrganizationSetup';
+import { useMembershipLossCleanup } from './useMembershipLossCleanup';
 
 /** Shown while the account is loading or has no active membership. */
 export function OnboardingScreen({ me }: { me: QueryState<Me> }): ReactElement {
   const { t } = useTranslation();
+  useMembershipLossCleanup(me.data?.membership === null);
   if (!me.data) return <AccountPlaceholder me={me} />;
 
   const { isDeactivated, email } = me.data;

@@ -5,7 +5,7 @@ import { ConfirmDialog, ListRow, Notice, RowGroup, Section } from '../../compone
 import { useCurrentMember } from '../../lib/api/me';
 import { useMembers } from '../../lib/api/members';
 import { useOfflineState } from '../../lib/offline/hooks';
-import { useLocalRecordings } from '../../lib/recording/hooks';
+import { useLocalRecordings, useRecorder } from '../../lib/recording/hooks';
 import { useSignOut } from '../../lib/session/UserSessionContext';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
@@ -51,7 +51,9 @@ function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
   const signOut = useSignOut();
   const changeCount = useOfflineState(({ queue }) => queue.pending.length);
   const recordingCount = useLocalRecordings().length;
+  const { active: activeRecording } = useRecorder();
   const warnings = [
+    activeRecording && t('settings.signOut.recordingActive'),
     changeCount > 0 && t('settings.signOut.unsentChanges', { count: changeCount }),
     recordingCount > 0 && t('settings.signOut.unsentRecordings', { count: recordingCount }),
   ].filter(Boolean);

@@ -15,7 +15,14 @@ type Row<Item> =
 
 interface GroupedListScreenProps<Item> extends Pick<
   ComponentProps<typeof ListScreen>,
-  'toolbar' | 'footer' | 'floatingButton' | 'header' | 'empty' | 'isLoadingMore' | 'onRefresh' | 'onEndReached'
+  | 'toolbar'
+  | 'footer'
+  | 'floatingButton'
+  | 'header'
+  | 'empty'
+  | 'isLoadingMore'
+  | 'onRefresh'
+  | 'onEndReached'
 > {
   /** An empty group is left out. */
   groups: ListGroup<Item>[];

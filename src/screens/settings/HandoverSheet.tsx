@@ -14,7 +14,13 @@ export interface Handover {
 }
 
 /** Offers to move a member's open action items to someone else. */
-export function HandoverSheet({ handover, onClose }: { handover: Handover; onClose: () => void }): ReactElement {
+export function HandoverSheet({
+  handover,
+  onClose,
+}: {
+  handover: Handover;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const { showMessage } = useSnackbar();
   const getMemberName = useGetMemberName();
@@ -32,7 +38,9 @@ export function HandoverSheet({ handover, onClose }: { handover: Handover; onClo
       { path: { member_id: memberId }, body: { assigneeId, seriesId: series?.id } },
       {
         onSuccess(result) {
-          showMessage(t('settings.handover.done', { count: result.itemCount, name: getMemberName(assigneeId) }));
+          showMessage(
+            t('settings.handover.done', { count: result.itemCount, name: getMemberName(assigneeId) }),
+          );
           onClose();
         },
       },
@@ -46,7 +54,11 @@ export function HandoverSheet({ handover, onClose }: { handover: Handover; onClo
       footer={
         <>
           <ErrorNotice error={mutation.error} />
-          <Button label={t('settings.handover.confirm')} isPending={mutation.isPending} onPress={handOverItems} />
+          <Button
+            label={t('settings.handover.confirm')}
+            isPending={mutation.isPending}
+            onPress={handOverItems}
+          />
           <Button variant="text" label={t('settings.handover.skip')} onPress={onClose} />
         </>
       }

@@ -43,7 +43,9 @@ export function InviteSheet({ invite, onClose }: InviteProps): ReactElement {
   const share = useMutation({
     networkMode: 'always',
     mutationFn: () =>
-      sharing.shareText(t('settings.invites.shareText', { organization: organization.name, code, url, date })),
+      sharing.shareText(
+        t('settings.invites.shareText', { organization: organization.name, code, url, date }),
+      ),
   });
 
   return (
@@ -57,7 +59,11 @@ export function InviteSheet({ invite, onClose }: InviteProps): ReactElement {
       }
     >
       <Card>
-        <View accessible role="img" aria-label={t('settings.invites.codeLabel', { code: [...code].join(' ') })}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('settings.invites.codeLabel', { code: [...code].join(' ') })}
+        >
           <CodeCells code={code} />
         </View>
         <Text variant="secondary" align="center">
@@ -73,7 +79,11 @@ export function InviteSheet({ invite, onClose }: InviteProps): ReactElement {
       <ErrorNotice error={share.error} />
       <RowGroup>
         {!isExpired && (
-          <ListRow icon="mail-outline" title={t('settings.invites.email')} onPress={() => setDialog('email')} />
+          <ListRow
+            icon="mail-outline"
+            title={t('settings.invites.email')}
+            onPress={() => setDialog('email')}
+          />
         )}
         <ListRow
           icon="close-circle-outline"
@@ -84,7 +94,9 @@ export function InviteSheet({ invite, onClose }: InviteProps): ReactElement {
         />
       </RowGroup>
       {dialog === 'email' && <EmailDialog invite={invite} onSent={setRecipient} onClose={closeDialog} />}
-      {dialog === 'revocation' && <RevocationDialog invite={invite} onRevoked={onClose} onClose={closeDialog} />}
+      {dialog === 'revocation' && (
+        <RevocationDialog invite={invite} onRevoked={onClose} onClose={closeDialog} />
+      )}
     </Sheet>
   );
 }

@@ -62,7 +62,11 @@ function MemberDetail({ member }: { member: Member }): ReactElement {
           title={member.displayName}
           subtitle={member.email}
         >
-          {member.hasAccount ? <RolePill role={member.role} /> : <Pill label={t('settings.member.noAccount')} />}
+          {member.hasAccount ? (
+            <RolePill role={member.role} />
+          ) : (
+            <Pill label={t('settings.member.noAccount')} />
+          )}
           {!member.active && <Pill label={t('settings.members.deactivated')} tint="warning" />}
         </ListRow>
         <ListRow

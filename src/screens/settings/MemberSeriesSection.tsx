@@ -48,6 +48,11 @@ function MembershipRow({ series, member, onRemoved }: MemberSeriesSectionProps &
   }
 
   return (
-    <CheckRow {...SERIES_STYLES[series.type]} title={series.name} isChecked={isChecked} onChange={changeMembership} />
+    <CheckRow
+      {...SERIES_STYLES[series.type]}
+      title={series.name}
+      isChecked={isChecked}
+      onChange={changeMembership}
+    />
   );
 }

@@ -14,7 +14,7 @@ import {
 } from '../../components';
 import { useCurrentMember } from '../../lib/api/me';
 import { type Member, useMembers } from '../../lib/api/members';
-import { normalizeText } from '../../lib/normalizeText';
+import { matchesQuery } from '../../lib/textFilter';
 import type { ScreenProps } from '../../navigation/types';
 import { AddMemberSheet } from './AddMemberSheet';
 import { GroupedListScreen } from './GroupedListScreen';
@@ -39,7 +39,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
 
   const matches = query.data.filter(
     ({ displayName, email, isAnonymized }) =>
-      !isAnonymized && normalizeText(`${displayName} ${email ?? ''}`).includes(normalizeText(searchText)),
+      !isAnonymized && matchesQuery(`${displayName} ${email ?? ''}`, searchText),
   );
   const groups = [
     { title: t('settings.members.withAccount'), items: matches.filter((m) => m.active && m.hasAccount) },
@@ -53,7 +53,9 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
         leading={<Avatar name={member.displayName} />}
         title={member.displayName}
         subtitle={isAdmin && member.email}
-        trailing={member.active && member.hasAccount && member.role !== 'member' && <RolePill role={member.role} />}
+        trailing={
+          member.active && member.hasAccount && member.role !== 'member' && <RolePill role={member.role} />
+        }
         onPress={isAdmin ? () => navigation.navigate('MemberDetail', { memberId: member.id }) : undefined}
       />
     );

@@ -23,7 +23,10 @@ export function RecordingSwitch({ seriesType, value, onChange }: RecordingSwitch
   }
 
   return (
-    <Section title={t('settings.recording.title')} footnote={t('settings.recording.note', { count: retentionDays })}>
+    <Section
+      title={t('settings.recording.title')}
+      footnote={t('settings.recording.note', { count: retentionDays })}
+    >
       <RowGroup>
         <SwitchRow
           icon="mic-outline"

@@ -47,7 +47,9 @@ export function RosterImportScreen({ navigation }: ScreenProps<'RosterImport'>):
   }
 
   function finishImport({ people }: Schemas['RosterResult']) {
-    showMessage(t('settings.roster.done', { count: people.filter(({ matchedName }) => !matchedName).length }));
+    showMessage(
+      t('settings.roster.done', { count: people.filter(({ matchedName }) => !matchedName).length }),
+    );
     allowLeaving();
     navigation.goBack();
   }

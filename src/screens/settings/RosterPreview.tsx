@@ -15,7 +15,12 @@ interface RosterPreviewProps {
 }
 
 /** What an import would do with each line. */
-export function RosterPreview({ result, mutation, onImport, onChangeList }: RosterPreviewProps): ReactElement {
+export function RosterPreview({
+  result,
+  mutation,
+  onImport,
+  onChangeList,
+}: RosterPreviewProps): ReactElement {
   const { t } = useTranslation();
   const { people, problems } = result;
   const newPeople = people.filter(({ matchedName }) => !matchedName);

@@ -104,14 +104,19 @@ function SeriesForm({ series, isNew }: { series: Series; isNew: boolean }): Reac
       .filter((memberId) => !values.memberIds.includes(memberId))
       .map((memberId) => ({ memberId, series: values, itemCount: countOpenItems(memberId, series.id) }))
       .filter(({ itemCount }) => itemCount > 0);
-    update.mutate({ path: { series_id: series.id }, body: edit }, { onSuccess: () => offerHandovers(departures) });
+    update.mutate(
+      { path: { series_id: series.id }, body: edit },
+      { onSuccess: () => offerHandovers(departures) },
+    );
   }
 
   return (
     <Screen
       footer={
         <>
-          {isSubmitted && !values.name.trim() && <Notice tint="danger" message={t('settings.series.nameRequired')} />}
+          {isSubmitted && !values.name.trim() && (
+            <Notice tint="danger" message={t('settings.series.nameRequired')} />
+          )}
           <ErrorNotice error={update.error} />
           <Button label={t('common.save')} isPending={update.isPending} onPress={saveSeries} />
         </>
@@ -149,16 +154,25 @@ function SeriesForm({ series, isNew }: { series: Series; isNew: boolean }): Reac
           />
         </RowGroup>
       )}
-      <SeriesMembersField memberIds={values.memberIds} onChange={(memberIds) => changeValues({ memberIds })} />
+      <SeriesMembersField
+        memberIds={values.memberIds}
+        onChange={(memberIds) => changeValues({ memberIds })}
+      />
       <RecordingSwitch
         seriesType={values.type}
         value={values.recordingAllowed}
         onChange={(recordingAllowed) => changeValues({ recordingAllowed })}
       />
       {!isNew && (
-        <Button variant="destructiveText" label={t('settings.series.delete')} onPress={() => setIsDeleting(true)} />
+        <Button
+          variant="destructiveText"
+          label={t('settings.series.delete')}
+          onPress={() => setIsDeleting(true)}
+        />
       )}
-      {isDeleting && <DeletionDialog series={series} onDeleted={closeEditor} onClose={() => setIsDeleting(false)} />}
+      {isDeleting && (
+        <DeletionDialog series={series} onDeleted={closeEditor} onClose={() => setIsDeleting(false)} />
+      )}
       {handovers[0] && (
         <HandoverSheet
           key={handovers[0].memberId}
@@ -182,7 +196,8 @@ function DeletionDialog({ series, onDeleted, onClose }: DeletionDialogProps): Re
   const deletion = useApiMutation('DELETE /series/{series_id}');
 
   // The refetch unmounts this dialog, which would cancel an `onSuccess` callback. The error shows below.
-  const deleteSeries = () => deletion.mutateAsync({ path: { series_id: series.id } }).then(onDeleted, () => {});
+  const deleteSeries = () =>
+    deletion.mutateAsync({ path: { series_id: series.id } }).then(onDeleted, () => {});
 
   return (
     <ConfirmDialog

@@ -24,7 +24,10 @@ export function SeriesListScreen({ navigation }: ScreenProps<'SeriesList'>): Rea
   const { isAdmin, isLeader } = useCurrentMember();
   const query = useSeriesList();
   const [openSeries, setOpenSeries] = useState<Series | null>(null);
-  const creationButton = { label: t('settings.series.create'), onPress: () => navigation.navigate('SeriesEditor') };
+  const creationButton = {
+    label: t('settings.series.create'),
+    onPress: () => navigation.navigate('SeriesEditor'),
+  };
 
   function openSchedule(seriesId: string) {
     setOpenSeries(null);

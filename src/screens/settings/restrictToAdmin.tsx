@@ -5,7 +5,9 @@ import { EmptyState, Screen } from '../../components';
 import { useCurrentMember } from '../../lib/api/me';
 
 /** Returns a screen that shows `AdminScreen` to admins, and the reason to anyone else. */
-export function restrictToAdmin<Props extends object>(AdminScreen: ComponentType<Props>): ComponentType<Props> {
+export function restrictToAdmin<Props extends object>(
+  AdminScreen: ComponentType<Props>,
+): ComponentType<Props> {
   return function RestrictedScreen(props: Props): ReactElement {
     const { t } = useTranslation();
     const { isAdmin } = useCurrentMember();

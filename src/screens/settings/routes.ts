@@ -43,7 +43,12 @@ export const settingsRoutes: RouteDefinition[] = [
     titleKey: 'settings.invites.title',
     path: 'settings/invites',
   },
-  { name: 'SeriesList', component: SeriesListScreen, titleKey: 'settings.series.title', path: 'settings/series' },
+  {
+    name: 'SeriesList',
+    component: SeriesListScreen,
+    titleKey: 'settings.series.title',
+    path: 'settings/series',
+  },
   {
     name: 'SeriesEditor',
     component: restrictToAdmin(SeriesEditorScreen),
