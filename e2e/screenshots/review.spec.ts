@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import type { Locator, Page } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
@@ -70,6 +72,20 @@ test('meeting detail', async ({ openApp, sampleWard }) => {
     'Cancel',
   );
   await captureLoadStates(page, 'minutes', { hasNoAccessState: true });
+});
+
+test('printed minutes', async ({ openApp, sampleWard, page: documentPage }) => {
+  const meetingId = await findSampleMeeting(sampleWard, 'approved');
+  const page = await openApp(sampleWard.people.bishop, `/meetings/${meetingId}/minutes`);
+  await page.getByRole('button', { name: 'Print or share' }).click();
+  const downloadPromise = page.waitForEvent('download');
+  await page.getByRole('button', { name: /PDF/ }).click();
+
+  await documentPage.setContent(await readFile(await (await downloadPromise).path(), 'utf8'));
+
+  await expect(documentPage.getByRole('heading', { name: 'Ward Council minutes' })).toBeVisible();
+  await documentPage.setViewportSize({ width: 720, height: 960 });
+  await documentPage.screenshot({ path: 'screenshots/light/minutes-pdf.png', fullPage: true });
 });
 
 test('transcript', async ({ openApp, sampleWard }) => {
