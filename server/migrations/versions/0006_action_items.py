@@ -169,7 +169,10 @@ def upgrade() -> None:
     )
     op.create_index(op.f("action_items_meeting_id_idx"), "action_items", ["meeting_id"], unique=False)
     op.create_index(
-        op.f("action_items_org_id_status_idx"), "action_items", ["org_id", "status"], unique=False
+        "action_items_finish_time_idx",
+        "action_items",
+        ["org_id", "status", sa.text("coalesce(finished_at, created_at)"), "id"],
+        unique=False,
     )
     op.create_index(op.f("action_items_reassigned_by_idx"), "action_items", ["reassigned_by"], unique=False)
     op.create_table(

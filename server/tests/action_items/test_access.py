@@ -101,7 +101,7 @@ def find_allowed_actors(runtime, ward, actors):
         (INSERT_COMMENT.format(":other_id"), set()),
         ("UPDATE comments SET body = 'Changed'", {"assignee"}),
         ("DELETE FROM comments", {"assignee"}),
-        ("SELECT * FROM search_visible_documents('actionItem', 'hall', 0, 5)", VIEWERS),
+        ("SELECT * FROM search_visible_documents('{actionItem}', 'hall', 0, 5)", VIEWERS),
     ],
 )
 def test_item_of_a_meeting(find_allowed_actors, item, statement, expected):

@@ -28,7 +28,7 @@ def test_ids_reach_only_active_members_of_the_series(runtime, session, ward, oth
     ward.members["president"].active = False
     session.flush()
     actors = {**ward.members, "otherOrganization": other_ward.members["admin"]}
-    statement = "SELECT * FROM search_visible_documents(:kind, 'boiler', 0, 5)"
+    statement = "SELECT * FROM search_visible_documents(ARRAY[:kind], 'boiler', 0, 5)"
     allowed = {
         name for name, member in actors.items() if is_statement_allowed(runtime, member, statement, kind=kind)
     }
@@ -40,8 +40,7 @@ def test_ids_reach_only_active_members_of_the_series(runtime, session, ward, oth
     [
         "SELECT * FROM search_documents",
         "DELETE FROM search_documents",
-        "SELECT * FROM find_search_documents('meeting', '{boiler}', false, 5)",
-        "SELECT store_search_document('meeting', gen_random_uuid(), get_org_id(), NULL, 'boiler')",
+        "SELECT * FROM find_search_documents('meeting', get_visible_series_ids(), 'boiler', NULL, 5)",
     ],
 )
 def test_index_is_closed_even_to_an_admin(runtime, ward, statement):

@@ -6,6 +6,7 @@ from sqlalchemy import delete, func, select, update
 from councilbook.core.clock import get_current_time
 from councilbook.meetings.models import MeetingStatus
 from councilbook.minutes.models import EntryReview
+from councilbook.organizations.models import SeriesMember
 from councilbook.recordings.models import TranscriptSegment
 from councilbook.search.models import SearchDocument
 from dev.factories import (
@@ -211,3 +212,12 @@ def test_changed_segment_is_found_by_its_new_text_only(session, recording, bisho
 def test_query_count_is_independent_of_the_result_count(runtime, bishop, approved_meeting):
     expected = count_queries(runtime, lambda: bishop.get("/search?q=quotes"))
     assert count_queries(runtime, lambda: bishop.get("/search?q=boiler")) == expected
+
+
+def test_records_follow_a_meeting_into_another_series(session, ward, meeting, recording, bishop, president):
+    insert_transcript(session, recording, ["The boiler failed."])
+    insert_action_item(session, bishop.member, bishop.member, title="Boiler quotes", meeting_id=meeting.id)
+    meeting.series_id = ward.series["reliefSociety"].id
+    session.flush()
+    session.execute(delete(SeriesMember).where(SeriesMember.series_id == ward.series["council"].id))
+    assert count_results(president, "boiler") == 2

@@ -27,7 +27,13 @@ class ActionItem(Base):
         build_org_foreign_key("assignee_id", "members"),
         build_org_foreign_key("assigned_by", "members"),
         build_org_foreign_key("reassigned_by", "members"),
-        Index(None, "org_id", "status"),
+        Index(
+            "action_items_finish_time_idx",
+            "org_id",
+            "status",
+            text("coalesce(finished_at, created_at)"),
+            "id",
+        ),
         Index(None, "due_date", postgresql_where=text("status IN ('open', 'inProgress')")),
     )
 

@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -33,5 +34,9 @@ class SearchDocument(Base):
     first_segment_index: Mapped[int] = mapped_column(primary_key=True)
     org_id: Mapped[OrgId]
     meeting_id: Mapped[UUID | None] = mapped_column(index=True)
+    # Copied from the meeting, so that filtering and sorting need no join.
+    series_id: Mapped[UUID | None]
+    # The meeting's start, or an action item's creation.
+    occurred_at: Mapped[datetime]
     # Null only inside a transaction that has changed the block's segments.
     vector: Mapped[str | None] = mapped_column(TSVECTOR)

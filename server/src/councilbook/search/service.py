@@ -18,8 +18,7 @@ from councilbook.search.snippets import build_snippet, split_words
 SELECT_MATCHES = text("""
     SELECT matches.kind, matches.source_id, source.*,
            meeting.title AS meeting_title, meeting.starts_at AS meeting_starts_at
-    FROM unnest(CAST(:kinds AS text[])) AS kinds (kind)
-    CROSS JOIN search_visible_documents(kinds.kind, :query, :offset, :limit) WITH ORDINALITY AS matches
+    FROM search_visible_documents(:kinds, :query, :offset, :limit) WITH ORDINALITY AS matches
     CROSS JOIN LATERAL (
         SELECT id AS meeting_id, coalesce(CASE WHEN status = 'approved' THEN minutes_text END, '') AS text,
                NULL::float8 AS start_sec, NULL::uuid AS assignee_id, NULL::text AS status
