@@ -13,6 +13,7 @@ import type { Services } from './lib/services/types';
 import { SessionController } from './lib/session/SessionController';
 import { useDeviceStatus } from './lib/session/useDeviceStatus';
 import { UserSessionProvider } from './lib/session/UserSessionContext';
+import { InviteLinkProvider } from './screens/auth/InviteLinkProvider';
 import { SignInScreen } from './screens/auth/SignInScreen';
 import { StorageErrorScreen } from './screens/sync/StorageErrorScreen';
 import { SignedInApp } from './SignedInApp';
@@ -43,15 +44,17 @@ export function App({ services }: { services: Services }): ReactElement | null {
         <ServicesProvider services={services}>
           <StatusBar style="light" />
           <ErrorBoundary onError={services.crashReporter.reportError}>
-            {state.status === 'storageError' && <StorageErrorScreen onRetry={controller.restoreSession} />}
-            {state.status === 'signedOut' && (
-              <SignInScreen wasRevoked={state.wasRevoked} onSignIn={controller.signIn} />
-            )}
-            {state.status === 'signedIn' && (
-              <UserSessionProvider session={state.session} signOut={controller.signOut}>
-                <SignedInApp />
-              </UserSessionProvider>
-            )}
+            <InviteLinkProvider>
+              {state.status === 'storageError' && <StorageErrorScreen onRetry={controller.restoreSession} />}
+              {state.status === 'signedOut' && (
+                <SignInScreen wasRevoked={state.wasRevoked} onSignIn={controller.signIn} />
+              )}
+              {state.status === 'signedIn' && (
+                <UserSessionProvider session={state.session} signOut={controller.signOut}>
+                  <SignedInApp />
+                </UserSessionProvider>
+              )}
+            </InviteLinkProvider>
           </ErrorBoundary>
         </ServicesProvider>
       </SafeAreaProvider>
