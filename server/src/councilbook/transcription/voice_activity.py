@@ -16,8 +16,9 @@ BLOCK_SIZE = 1024 * FRAME_SIZE
 WARM_UP_SIZE = 64 * FRAME_SIZE
 INPUT_LEVEL_DBFS = -26
 
-ONSET_THRESHOLD = 0.4
-OFFSET_THRESHOLD = 0.2
+# Low, to keep distant speech; segmentation later drops what never becomes certain.
+ONSET_THRESHOLD = 0.3
+OFFSET_THRESHOLD = 0.12
 MIN_SPEECH_SIZE = int(0.15 * SAMPLE_RATE)
 
 
