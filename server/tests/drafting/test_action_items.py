@@ -55,6 +55,18 @@ def test_deadline_moves_from_text_to_due_date() -> None:
     assert (entry.text, entry.suggested_due_date) == ("Print the programs", date(2027, 2, 14))
 
 
+def test_pronoun_is_replaced_by_the_only_person_it_can_mean() -> None:
+    entries = draft_kind("actionItem", "1: Brother Kemp had surgery.", "2: I'll visit him tomorrow.")
+
+    assert list_texts(entries) == ["Visit Brother Kemp"]
+
+
+def test_task_about_it_quotes_what_it_refers_to() -> None:
+    entries = draft_kind("actionItem", "1: The step stool is broken.", "2: I'll fix it tomorrow.")
+
+    assert list_texts(entries) == ["Fix it (“The step stool is broken”)"]
+
+
 def test_assignee_is_matched_by_calling() -> None:
     (entry,) = draft_kind(
         "actionItem", "1: Could the Relief Society president visit the Olsens?", "2: Of course."

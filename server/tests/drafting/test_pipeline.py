@@ -59,6 +59,12 @@ def test_fillers_alone_give_no_entries() -> None:
     assert draft_minutes(build_meeting("1: Um.", "2: ...")) == []
 
 
+def test_recognizer_loop_gives_only_a_summary() -> None:
+    entries = draft_minutes(build_meeting("1: " + "okay so " * 200))
+
+    assert [entry.kind for entry in entries] == ["summary"]
+
+
 def test_summary_follows_the_discussed_agenda_items() -> None:
     (summary,) = draft_kind("summary", *LINES, agenda=AGENDA)
 

@@ -1,8 +1,10 @@
 import pytest
 
+from councilbook.drafting.imperatives import extract_task
 from councilbook.drafting.people import Roster
+from councilbook.drafting.resolutions import extract_resolution
 from councilbook.drafting.spelling import restore_spelling
-from councilbook.drafting.wording import clean_speech, extract_task, truncate_text
+from councilbook.drafting.wording import clean_speech, truncate_text
 from tests.drafting.builders import ATTENDEES
 
 
@@ -17,11 +19,19 @@ def test_clean_speech_removes_fillers_and_repetitions() -> None:
         ("Yeah, I'll go ahead and order the manuals, because we're out.", "order the manuals"),
         ("Would you mind asking Sister Lee?", "ask Sister Lee"),
         ("I'd like a list of new members.", "provide a list of new members"),
+        ("If the hall is free, I'll book it.", "book it if the hall is free"),
         ("Somebody needs to fix the door.", "fix the door"),
     ],
 )
 def test_task_is_worded_as_an_imperative(text: str, expected: str) -> None:
     assert extract_task(text) == expected
+
+
+@pytest.mark.parametrize(
+    "text", ["If it rains, we'll eat lunch indoors", "We'll hold the dance, but only for adults"]
+)
+def test_decision_keeps_its_condition(text: str) -> None:
+    assert extract_resolution(text) == text
 
 
 def test_long_text_is_cut_between_words() -> None:

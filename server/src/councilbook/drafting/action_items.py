@@ -3,12 +3,12 @@
 from collections.abc import Sequence
 
 from councilbook.drafting.cues import Cue
+from councilbook.drafting.imperatives import extract_task
 from councilbook.drafting.linear_model import Scores
 from councilbook.drafting.links import COMMITMENT_CUES, extend_thread, find_linked_thread, is_in_exchange
 from councilbook.drafting.references import VERB_STEMS, extract_task_stems, find_antecedent, is_vague
 from councilbook.drafting.sentences import Sentence
 from councilbook.drafting.transcript import Thread, Transcript
-from councilbook.drafting.wording import extract_task
 from councilbook.drafting.words import compute_overlap, extract_content_stems
 
 MAX_REPLY_DISTANCE = 4

@@ -48,6 +48,14 @@ def is_addressed(sentence: Sentence, mention: Mention) -> bool:
     return is_set_off_before and is_set_off_after and not after.startswith("'")
 
 
+def remove_addressed_names(sentence: Sentence) -> str:
+    text = sentence.text
+    for mention in reversed(sentence.mentions):
+        if is_addressed(sentence, mention):
+            text = f"{text[: mention.start_offset].rstrip(' ,')} {text[mention.end_offset :].lstrip(' ,')}"
+    return text
+
+
 def is_thanked(sentence: Sentence, mention: Mention) -> bool:
     words_before, _ = split_around(sentence, mention)
     return bool({"thanks", "thank", "appreciate", "bless"} & set(words_before[-4:])) and not (

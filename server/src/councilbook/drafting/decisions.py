@@ -5,16 +5,12 @@ from collections.abc import Sequence
 from councilbook.drafting.cues import Cue
 from councilbook.drafting.linear_model import Scores
 from councilbook.drafting.links import extend_thread, find_linked_thread
-from councilbook.drafting.references import find_proposal, get_subject_stems
+from councilbook.drafting.references import find_proposal, get_subject_stems, get_thread_stems
 from councilbook.drafting.sentences import Sentence
 from councilbook.drafting.transcript import Thread, Transcript
 
 MAX_REVERSAL_SEC = 90.0
 MAX_REPLACEMENT_DISTANCE = 3
-
-
-def get_thread_stems(thread: Thread) -> frozenset[str]:
-    return thread.stems.union(*map(get_subject_stems, thread.sentences))
 
 
 def find_reversed_thread(

@@ -4,71 +4,27 @@ import re
 from datetime import date
 from itertools import takewhile
 
-from councilbook.drafting.assignees import AssigneeResolver, find_owner_mention, is_addressed
+from councilbook.drafting.assignees import (
+    AssigneeResolver,
+    remove_addressed_names,
+)
 from councilbook.drafting.cues import Cue
 from councilbook.drafting.due_dates import find_deadline
 from councilbook.drafting.future_topics import word_future_topic
 from councilbook.drafting.linear_model import Scores
-from councilbook.drafting.references import extract_task_stems, find_antecedent, get_subject_stems, is_vague
+from councilbook.drafting.references import get_subject_stems
+from councilbook.drafting.resolutions import extract_resolution
 from councilbook.drafting.schemas import MAX_ENTRY_LENGTH, DraftedEntry, EntryKind, MeetingInput
 from councilbook.drafting.sentences import Sentence
 from councilbook.drafting.spans import find_span
+from councilbook.drafting.task_text import word_action_item
 from councilbook.drafting.transcript import Thread, Transcript
-from councilbook.drafting.wording import (
-    NAMED_LEAD_IN,
-    capitalize_first,
-    clean_speech,
-    convert_to_imperative,
-    drop_trailing_clause,
-    extract_resolution,
-    extract_task,
-    has_unresolved_pronoun,
-    truncate_text,
-)
+from councilbook.drafting.wording import capitalize_first, has_unresolved_pronoun, truncate_text
 from councilbook.drafting.words import extract_content_stems
 
 MAX_DEADLINE_REPLY_DISTANCE = 3
 MAX_FRAGMENT_STEM_COUNT = 3
 SAME_DAY = re.compile(r"\b(?:that (?:day|morning|afternoon|evening|night)|(?:by|before) then)\b")
-
-
-def remove_addressed_names(sentence: Sentence) -> str:
-    text = sentence.text
-    for mention in reversed(sentence.mentions):
-        if is_addressed(sentence, mention):
-            text = f"{text[: mention.start_offset].rstrip(' ,')} {text[mention.end_offset :].lstrip(' ,')}"
-    return text
-
-
-def word_task(sentence: Sentence) -> str:
-    owner = find_owner_mention(sentence)
-    if owner and (lead_in := NAMED_LEAD_IN.match(predicate := sentence.text[owner.end_offset :])):
-        imperative = convert_to_imperative(clean_speech(predicate[lead_in.end() :]))
-        if imperative and " " in imperative:
-            return drop_trailing_clause(imperative)
-    return extract_task(remove_addressed_names(sentence))
-
-
-def remove_deadline(text: str, meeting_date: date | None, due_date: date | None) -> str:
-    """Remove the words that `due_date` replaces: "tomorrow" would mislead a later reader."""
-    phrase = find_deadline(text, meeting_date) if meeting_date else None
-    if phrase is None or phrase.due_date != due_date:
-        return text
-    return clean_speech(text[: phrase.start_offset].rstrip(" ,") + text[phrase.end_offset :]) or text
-
-
-def rate_task(sentence: Sentence) -> float:
-    """Rate how well `sentence` alone would state its task in minutes."""
-    task = word_task(sentence)
-    is_imperative = task.startswith("provide ") or convert_to_imperative(task) is not None
-    subject_size = min(len(extract_task_stems(sentence)), 3)
-    return (
-        subject_size
-        + 2 * is_imperative
-        - 2 * is_vague(sentence)
-        - has_unresolved_pronoun(task)
-        - 4 * sentence.has_cue(Cue.REFUSAL)
-    )
 
 
 def rate_resolution(sentence: Sentence) -> float:
@@ -88,7 +44,7 @@ class EntryWriter:
 
     def write_decision(self, thread: Thread, scores: Scores) -> DraftedEntry:
         statements = [item for item in thread.sentences if get_subject_stems(item)]
-        best = max(statements, key=lambda item: rate_resolution(item) + scores[item.index] / 2, default=None)
+        best = max(statements, key=lambda item: rate_resolution(item) + scores[item.index], default=None)
         best = best or thread.antecedent or thread.sentences[0]
         text = extract_resolution(remove_addressed_names(best))
         is_unclear = (
@@ -103,26 +59,10 @@ class EntryWriter:
 
     def write_action_item(self, thread: Thread, scores: Scores) -> DraftedEntry:
         due_date = self._find_due_date(thread, scores)
-        statements = [*thread.sentences, *thread.superseded, *thread.restatements]
-        first = (thread.superseded or thread.sentences)[0]
-        best = max(
-            statements, key=lambda item: rate_task(item) + (item is first) - (item in thread.restatements)
-        )
-        text = remove_deadline(word_task(best), self._meeting_date, due_date)
-        if is_vague(best) or has_unresolved_pronoun(text):
-            text = self._add_antecedent(text, best)
+        text = word_action_item(self._transcript, thread, self._meeting_date, due_date)
         return self._build_entry(
             "actionItem", text, thread, scores, self._assignees.find_assignee(thread), due_date
         )
-
-    def _add_antecedent(self, text: str, sentence: Sentence) -> str:
-        """Complete a task such as "send it" from the earlier sentence that it refers to."""
-        antecedent = find_antecedent(self._transcript, sentence)
-        if antecedent is None:
-            return self._add_subject(text, sentence)
-        if antecedent.has_cue(Cue.NEED, Cue.OPEN_REQUEST) and not extract_task_stems(sentence):
-            return word_task(antecedent)
-        return f"{text} (“{capitalize_first(drop_trailing_clause(clean_speech(antecedent.text)))}”)"
 
     def _add_subject(self, text: str, sentence: Sentence) -> str:
         """Put the agenda item's title before `text`, unless `text` already has one of its words."""

@@ -5,12 +5,13 @@ from itertools import takewhile
 
 from councilbook.drafting.classifiers import load_classifier
 from councilbook.drafting.cues import Cue
+from councilbook.drafting.imperatives import extract_task
 from councilbook.drafting.linear_model import FeatureRow
 from councilbook.drafting.references import VERB_STEMS, extract_task_stems, get_subject_stems, is_vague
 from councilbook.drafting.scoring import OutcomeKind
 from councilbook.drafting.sentences import Sentence
 from councilbook.drafting.transcript import Thread, Transcript
-from councilbook.drafting.wording import extract_task, has_unresolved_pronoun
+from councilbook.drafting.wording import has_unresolved_pronoun
 from councilbook.drafting.words import compute_overlap
 
 MAX_EXCHANGE_GAP_SEC = 25.0

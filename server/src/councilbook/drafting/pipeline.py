@@ -6,6 +6,7 @@ from councilbook.drafting.entries import EntryWriter
 from councilbook.drafting.future_topics import collect_future_topics
 from councilbook.drafting.marks import attach_tapped_marks, remove_typed_threads
 from councilbook.drafting.peaks import collect_peaks
+from councilbook.drafting.references import get_thread_stems
 from councilbook.drafting.schemas import DraftedEntry, MarkKind, MeetingInput
 from councilbook.drafting.scoring import (
     ScoresByKind,
@@ -35,7 +36,8 @@ def draft_outcomes(meeting: MeetingInput, transcript: Transcript, scores: Scores
     def collect_threads(kind: MarkKind) -> list[Thread]:
         collect = COLLECTOR_BY_KIND[kind] if is_council_meeting(transcript) else collect_peaks
         marks = [mark for mark in meeting.marks if mark.kind == kind]
-        threads = remove_typed_threads(collect(transcript, scores[kind]), meeting.marks, kind)
+        threads = [thread for thread in collect(transcript, scores[kind]) if get_thread_stems(thread)]
+        threads = remove_typed_threads(threads, meeting.marks, kind)
         return attach_tapped_marks(transcript, scores[kind], threads, marks)
 
     future_topics = collect_future_topics(transcript, scores["futureTopic"])
@@ -55,6 +57,6 @@ def draft_minutes(meeting: MeetingInput) -> list[DraftedEntry]:
         return []
     score_sentences = score_council_sentences if is_council_meeting(transcript) else score_general_sentences
     outcomes = draft_outcomes(meeting, transcript, score_sentences(transcript))
-    topic_writer = TopicWriter(transcript)
+    topic_writer = TopicWriter(transcript, outcomes)
     summary = write_summary(transcript, topic_writer.list_subjects(), outcomes, meeting.marks)
     return [summary, *topic_writer.write_topics(), *outcomes]

@@ -1,16 +1,20 @@
 """Works out what a sentence is about when it only says "it" or "that"."""
 
+from collections.abc import Sequence
 from functools import lru_cache
 
 from councilbook.drafting.cues import Cue
+from councilbook.drafting.imperatives import extract_task
 from councilbook.drafting.sentences import Sentence
-from councilbook.drafting.transcript import Transcript
-from councilbook.drafting.vocabulary import LIGHT_VERBS, TASK_VERBS, WEEKDAYS
-from councilbook.drafting.wording import extract_task, has_unresolved_pronoun
-from councilbook.drafting.words import extract_content_stems, select_content_stems
+from councilbook.drafting.transcript import Thread, Transcript
+from councilbook.drafting.vocabulary import LIGHT_VERBS, TASK_VERBS, WEEKDAYS, parse_words
+from councilbook.drafting.wording import has_unresolved_pronoun
+from councilbook.drafting.words import extract_content_stems, select_content_stems, stem_word
 
 MAX_ANTECEDENT_DISTANCE = 6
 MAX_PROPOSAL_DISTANCE = 8
+PLURAL_PRONOUNS = parse_words("them those they these")
+DETERMINERS = parse_words("the a an")
 VERB_STEMS = select_content_stems(TASK_VERBS)
 LIGHT_VERB_STEMS = select_content_stems(LIGHT_VERBS)
 FORMULA_STEMS = extract_content_stems("""
@@ -30,6 +34,10 @@ def get_subject_stems(sentence: Sentence) -> frozenset[str]:
     return (sentence.stems - FORMULA_STEMS) | frozenset(WEEKDAYS).intersection(sentence.words)
 
 
+def get_thread_stems(thread: Thread) -> frozenset[str]:
+    return thread.stems.union(*map(get_subject_stems, thread.sentences))
+
+
 def is_vague(sentence: Sentence) -> bool:
     """Return whether `sentence` leaves its task to an earlier one, as "I'll send it" does."""
     stems = extract_task_stems(sentence) - FORMULA_STEMS
@@ -38,30 +46,37 @@ def is_vague(sentence: Sentence) -> bool:
     return has_unresolved_pronoun(extract_task(sentence.text)) and len(stems - VERB_STEMS) <= 1
 
 
-def introduces_subject(sentence: Sentence) -> bool:
-    is_remark = sentence.words[0] in ("i", "that") or has_unresolved_pronoun(sentence.text)
-    return len(sentence.stems) >= 2 and not is_remark
+def rate_antecedent(candidate: Sentence, sentence: Sentence) -> float:
+    """Rate `candidate` as the sentence that a pronoun in `sentence` refers to."""
+    is_remark = candidate.words[0] in ("i", "that", "it") or has_unresolved_pronoun(candidate.text)
+    is_plural = not PLURAL_PRONOUNS.isdisjoint(sentence.words)
+    has_plural = any(word.endswith("s") and stem_word(word) in candidate.stems for word in candidate.words)
+    return (
+        1.5 * candidate.has_cue(Cue.NEED, Cue.OPEN_REQUEST, Cue.REQUEST)
+        + 2.0 * (len(candidate.stems) >= 2)
+        + 1.0 * (is_plural and has_plural)
+        + 1.0 * (not DETERMINERS.isdisjoint(candidate.words))
+        + 0.5 * (candidate.speaker == sentence.speaker)
+        - 1.0 * is_remark
+        - 1.0 * candidate.has_cue(Cue.CONCLUSION, Cue.RATIFICATION, Cue.CONSENSUS_CHECK)
+        - 0.6 * (sentence.index - candidate.index)
+    )
 
 
-def find_antecedent(transcript: Transcript, sentence: Sentence) -> Sentence | None:
-    """Return the nearest earlier sentence that states a need, or else the nearest with a subject."""
-    earlier = transcript.list_before(sentence, MAX_ANTECEDENT_DISTANCE)
+def find_antecedent(
+    transcript: Transcript, sentence: Sentence, exchange: Sequence[Sentence] = ()
+) -> Sentence | None:
+    """Return the earlier sentence of the agenda item that `sentence` refers to, favoring its `exchange`."""
     asides = (Cue.THANKS, Cue.QUOTED_PLEDGE, Cue.REFUSAL, Cue.PROCEDURE)
-    section = transcript.find_section(sentence)
+    first_index = transcript.find_section(sentence).sentences[0].index
     candidates = [
         item
-        for item in earlier
-        if item.stems - FORMULA_STEMS
-        and not item.has_cue(*asides)
-        and item.index >= section.sentences[0].index
+        for item in transcript.list_before(sentence, MAX_ANTECEDENT_DISTANCE)
+        if item.stems - FORMULA_STEMS - VERB_STEMS and not item.has_cue(*asides) and item.index >= first_index
     ]
-    needs = [
-        item
-        for item in candidates
-        if item.has_cue(Cue.OPEN_REQUEST) or (item.has_cue(Cue.NEED) and "should" not in item.words)
-    ]
-    subjects = [item for item in candidates if introduces_subject(item)]
-    return next(iter(needs or subjects or candidates), None)
+    return max(
+        candidates, key=lambda item: rate_antecedent(item, sentence) + (item in exchange), default=None
+    )
 
 
 def find_proposal(transcript: Transcript, sentence: Sentence) -> Sentence | None:

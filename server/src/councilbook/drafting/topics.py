@@ -65,8 +65,9 @@ def list_noun_phrases(text: str) -> list[str]:
 
 
 class TopicWriter:
-    def __init__(self, transcript: Transcript) -> None:
+    def __init__(self, transcript: Transcript, outcomes: Sequence[DraftedEntry]) -> None:
         self._transcript = transcript
+        self._outcome_stems = [extract_content_stems(entry.text) for entry in outcomes]
         self._section_count_by_stem = Counter(
             stem
             for section in transcript.sections
@@ -116,6 +117,7 @@ class TopicWriter:
             and len(sentence.words) <= MAX_KEY_SENTENCE_WORD_COUNT
             and not (sentence.is_question or sentence.has_cue(*NON_REPORT_CUES))
             and not has_unresolved_pronoun(sentence.text)
+            and not any(sentence.stems <= stems for stems in self._outcome_stems)
         ]
 
         def compute_centrality(sentence: Sentence) -> float:

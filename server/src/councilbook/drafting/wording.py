@@ -1,8 +1,8 @@
-"""Turns spoken sentences into the wording of minutes, by deleting words and never by adding facts."""
+"""Cleans spoken sentences for minutes, by deleting words and never by adding facts."""
 
 import re
 
-from councilbook.drafting.vocabulary import FILLERS, TASK_VERBS
+from councilbook.drafting.vocabulary import FILLERS
 from councilbook.drafting.words import compile_phrases, extract_content_stems, join_alternatives
 
 
@@ -27,8 +27,8 @@ INTERJECTIONS = (
 OPENERS = rf"""
     okay, ok, all right, alright, so, and, but, well, yeah, yes, yep, oh, then, now, anyway, also, hey, sorry,
     in that case, you know what, tell you what, i think, i guess, i'd say, i say, actually, please, just,
-    basically, of course, absolutely, honestly, i'm (?:sold|persuaded), sounds like, go ahead and,
-    {join_alternatives(INTERJECTIONS)}(?=[^\w\s])
+    basically, on second thought, (?:we're|it's) agreed(?=\W\s), speaking of(?=\W\s), of course, absolutely,
+    honestly, i'm (?:sold|persuaded), sounds like, go ahead and, {join_alternatives(INTERJECTIONS)}(?=[^\w\s])
 """
 OPENER = compile_pattern(rf"^(?:{join_alternatives(OPENERS)}(?![\w'-])[\s,.:;—-]*)+")
 CLOSERS = """
@@ -36,60 +36,20 @@ CLOSERS = """
     if (?:you|that)[\\w' ]*, would you, will you, could you, can you, no problem, thanks, or something,
     or whatever, i think
 """
-CLOSER = compile_pattern(rf"(?:,?\s+(?:please|as well|or something)|,\s*{join_alternatives(CLOSERS)})+$")
-REMARK_OPENERS = (
-    "so, but, which, it's, it takes, i just, that's, i'm, i've, i have, we're, they're, he's, she's"
+CLOSER = compile_pattern(
+    rf"(?:,?\s+(?:please|as well|or something|if you can)|,\s*{join_alternatives(CLOSERS)})+$"
 )
+REMARK_OPENERS = """
+    so, but(?! only| not| no), which, it's, it takes, i just, that's, i'm, i've, i have, we're, they're, he's,
+    she's
+"""
 TRAILING_CLAUSE = compile_pattern(
     rf",? (?:because|since|'?cause) .*|, {join_alternatives(REMARK_OPENERS)} .*"
 )
-DANGLING_WORDS = compile_pattern(r"(?:[\s,]+(?:and|but|or|so|the|a|by|that's|if possible|anyway))+$")
+DANGLING_WORDS = compile_pattern(
+    r"(?:[\s,]+(?:and|but|or|so|the|a|by|that's|if possible|anyway|first thing))+$"
+)
 
-TASK_LEAD_IN_PHRASES = r"""
-    what i can do .*?is(?: to)?, (?:i|we|you|he|she|they)(?:'ll| will| shall| should| can| could),
-    (?:i'm|i am|we're|we are|you're|you are) (?:going to|gonna|happy to|glad to|planning to), let me, let's,
-    (?:can|could|would|will) (?:you|somebody|someone|anybody|anyone|one of you)(?: (?:two|both|all|guys))?,
-    (?:need|want|like|ask|asking|love|get) (?:you|somebody|someone) to, why don't (?:you|i|we),
-    how about (?:i|you), (?:do you|anybody|anyone|who) wants? to, who (?:can|could|will|would),
-    are you (?:able|willing) to,
-    (?:i|we|you|somebody|someone)(?: still)? (?:needs? to|have to|has to|should|ought to|plan to),
-    (?:i'd|i would) be (?:happy|glad|willing) to, (?:i'd|i would) like to, i (?:want|expect) to, please,
-    (?:i'd|i had) better, (?:do you|i don't) mind, (?:somebody|someone)(?:'s got| is going) to,
-    see if you can, want to, i thought i'd
-"""
-TASK_PADDING_PHRASES = """
-    please, just, also, maybe, probably, definitely, possibly, actually, still, then, go ahead and,
-    try (?:to|and), be (?:willing|able|happy|glad) to, make sure (?:to|and), have to, need to,
-    do me a favor and, personally, mind, see if (?:i|you) can, have you, may as well, better, like to
-"""
-TASK_PADDING = rf"(?:,?\s+{join_alternatives(TASK_PADDING_PHRASES)}\b)*,?\s+"
-TASK_LEAD_IN = compile_pattern(rf"\b{join_alternatives(TASK_LEAD_IN_PHRASES)}{TASK_PADDING}(?=\w)")
-NAMED_LEAD_IN = compile_pattern(
-    rf"^(?:'ll| will| is going to|'s going to| is to| to| can|'s| is|,)?{TASK_PADDING}(?=\w)"
-)
-PROGRESSIVE_LEAD_IN = compile_pattern(r"\b(?:i'm|i am|we're) (?=\w+ing )")
-REPEATED_LEAD_IN = compile_pattern(
-    r"\band (?:then )?(?:i'll|i will|i can|can you|could you)(?: also| just)? "
-)
-WISH_PHRASES = """
-    (?:i'd|i would) like, i want, (?:i|we)(?: do| still|'ll)? need,
-    what i(?:'d love|'d like| need| want).*? is
-"""
-WISH = compile_pattern(rf"\b{join_alternatives(WISH_PHRASES)} (?!(?:to|you|it|that|them|some(?:one|body))\b)")
-SPEAKER_OBJECT = compile_pattern(r"(?<=\w) (?:for (?:me|us)|to me|myself|yourself|real quick)\b")
-DECISION_LEAD_IN_PHRASES = """
-    let's(?: just| go ahead and)?, (?:we've|we have|we|it's) (?:decided|agreed)(?: that| to)?,
-    i move (?:that|to), (?:the|our|my) (?:decision|proposal|motion|recommendation) is(?: that| to)?, what if,
-    how about, what about, i (?:propose|suggest|recommend|vote|move)(?: that)?, why don't we,
-    (?:could|can|should|shall) we(?: just)?, (?:that's|it's) (?:settled|decided|agreed)(?: then)?,
-    hearing none, (?:motion|that) (?:carries|passes)
-"""
-DECISION_LEAD_IN = compile_pattern(rf"^{join_alternatives(DECISION_LEAD_IN_PHRASES)}[\s,:]+(?=\w)")
-# What follows one of these is the point of the sentence, and what precedes it is the run-up.
-RESOLUTION_BOUNDARY = compile_pattern(
-    r"(?:,|\b(?:so|then|yeah|did)) (?=(?:let's|we'll|we will|we're going) )"
-    r"|\b(?:all right|okay|question,? is it|take (?:it|that) back),? (?!with|to)"
-)
 UNRESOLVED_PRONOUN = compile_phrases("""
     it, them, him, they, he, she,
     (?:that|this|those|one|her)(?= (?:to|in|into|on|by|for|over|out|up|down|done|an?|and)\\b|$)
@@ -112,41 +72,6 @@ def drop_trailing_clause(text: str) -> str:
     return main_clause if len(extract_content_stems(main_clause)) >= 2 else text
 
 
-def convert_to_imperative(text: str) -> str | None:
-    """Return `text` with a plain first verb ("sending" gives "send"), or None if that is no task verb."""
-    first_word, space, rest = text.partition(" ")
-    word = first_word.lower()
-    root = word.removesuffix("ing")
-    spellings = [word, word.removesuffix("s"), word.removesuffix("es")]
-    spellings += [root, f"{root}e", root[:-1]] if root != word else []
-    return next((f"{verb}{space}{rest}" for verb in spellings if verb in TASK_VERBS), None)
-
-
-def extract_task(text: str) -> str:
-    """Return the task in `text` as an imperative: "Could you call Ann?" gives "call Ann"."""
-    text = REPEATED_LEAD_IN.sub("and ", clean_speech(text))
-    clauses = [text[match.end() :] for match in TASK_LEAD_IN.finditer(text)]
-    progressive_clauses = [text[match.end() :] for match in PROGRESSIVE_LEAD_IN.finditer(text)]
-    if imperative := next(filter(None, map(convert_to_imperative, [*clauses, *progressive_clauses])), None):
-        text = imperative
-    elif wish := WISH.search(text):
-        text = f"provide {text[wish.end() :]}"
-    elif clauses:
-        text = clauses[0]
-    return drop_trailing_clause(SPEAKER_OBJECT.sub("", text))
-
-
-def extract_resolution(text: str) -> str:
-    """Return the decision in `text` without the words that lead up to it, propose it or announce it."""
-    text = clean_speech(text)
-    last_clause = RESOLUTION_BOUNDARY.split(text)[-1]
-    if len(extract_content_stems(last_clause)) >= 2 and not has_unresolved_pronoun(last_clause):
-        text = last_clause
-    while (shorter_text := OPENER.sub("", DECISION_LEAD_IN.sub("", text))) not in (text, ""):
-        text = shorter_text
-    return drop_trailing_clause(text)
-
-
 def has_unresolved_pronoun(text: str) -> bool:
     """Return whether a pronoun comes before any two words that it could refer to."""
     pronoun = UNRESOLVED_PRONOUN.search(text.lower())
@@ -154,7 +79,8 @@ def has_unresolved_pronoun(text: str) -> bool:
 
 
 def capitalize_first(text: str) -> str:
-    return text[:1].upper() + text[1:]
+    """Capitalize `text`, unless its first word has a capital elsewhere, as "iPad" does."""
+    return text if text[1:2].isupper() else text[:1].upper() + text[1:]
 
 
 def truncate_text(text: str, max_length: int) -> str:

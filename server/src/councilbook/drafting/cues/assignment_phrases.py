@@ -1,6 +1,6 @@
 """How people ask for, accept and turn down a task."""
 
-from councilbook.drafting.cues.fragments import MONTH, SOMEONE, START, TASK, WEEKDAY
+from councilbook.drafting.cues.fragments import MONTH, PRONOUN, SOMEONE, START, TASK, WEEKDAY
 from councilbook.drafting.cues.names import Cue
 
 ASSIGNMENT_PHRASES = {
@@ -18,7 +18,7 @@ ASSIGNMENT_PHRASES = {
         (?:can|could|would|will) (?:you|{SOMEONE}) (?:please |maybe )?{TASK}(?! us| me)(?= ),
         (?:you|{SOMEONE}) (?:could|needs to|ought to|should) {TASK}, would you mind \w+ing""",
     Cue.VOLUNTEERING: rf"""
-        (?:i will|i can|i could|let me) (?:take|do|handle|cover|get|own|grab) (?:it|that|this|those|them),
+        (?:i will|i can|i could|let me) (?:take|do|handle|cover|get|own|grab) {PRONOUN}(?! off| to| up| home),
         (?:give|leave) (?:it|that|them|those|that one) (?:to|with) me, put me down, i am on it,
         (?:that is|that one is|that one's|it is) (?:on me|mine|me), i have got (?:it|that|this),
         consider it done, count me in, {START}i (?:will|can)$, i will take care of, on my list""",

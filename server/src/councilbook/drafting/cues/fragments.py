@@ -7,6 +7,7 @@ TASK = join_alternatives(",".join(sorted(TASK_VERBS)))
 WEEKDAY = join_alternatives(",".join(WEEKDAYS))
 MONTH = join_alternatives(",".join(month for month in MONTHS if month != "may"))
 START = "^(?:(?:okay|all right|so|and|but|well|yeah|yes|no|oh|then|now|good|great|fine|sure|right|NAME) )*"
+PRONOUN = "(?:it|that|this|those|them)"
 SOMEONE = "(?:somebody|someone|anybody|anyone|one of you|one of us)"
 LATER = join_alternatives(rf"""
     next (?:time|month|quarter|agenda), next (?:\S+ )?(?:\S+ )?(?:meeting|council|agenda),
