@@ -11,6 +11,7 @@ import { MeetingActionsSection } from '../actions/MeetingActionsSection';
 import { useMeetingSeries } from '../meetings/useMeetingSeries';
 import { RecordingList } from '../recorder/RecordingList';
 import { WardBusiness } from '../sacrament/WardBusiness';
+import { MeetingAudience } from '../settings/MeetingAudience';
 import { AnalysisSection } from './AnalysisSection';
 import { MeetingHeading } from './MeetingHeading';
 import { buildOutline } from './minutesOutline';
@@ -71,6 +72,7 @@ export function ApprovedMinutes({ agenda, entries, query, onRefresh }: MinutesPr
           <RecordingList meetingId={meeting.id} />
         </>
       )}
+      <MeetingAudience seriesId={meeting.seriesId} />
       {isAdmin && <ReopenButton meetingId={meeting.id} />}
       {isPrinting && (
         <PrintSheet
