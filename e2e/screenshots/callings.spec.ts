@@ -45,7 +45,7 @@ test('position and editor', async ({ openApp, sampleWard }) => {
   const page = await openApp(sampleWard.people.bishop, '/callings');
   await page.getByRole('button', { name: /Ward Clerk.*Vacant/ }).click();
   await captureScreen(page, 'calling-position');
-  await page.getByRole('button', { name: 'Call someone' }).click();
+  await page.getByRole('button', { name: 'Propose someone' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
   await captureScreen(page, 'calling-editor');
   await page.getByRole('tab', { name: 'Already sustained' }).click();

@@ -44,6 +44,9 @@ test('programme', async ({ openApp, sampleWard }) => {
   await captureScreen(page, 'programme-speakers');
   await captureSheet(page, /^Benediction/, 'programme-person-picker');
   await captureSheet(page, 'Add to the programme', 'programme-add');
+  await page.getByRole('button', { name: 'Reorder' }).click();
+  await captureScreen(page, 'programme-order');
+  await page.getByRole('button', { name: 'Done', exact: true }).click();
   await page.getByRole('button', { name: 'Next Sunday' }).click();
   await page.getByRole('button', { name: 'Next Sunday' }).click();
   await captureScreen(page, 'programme-no-meeting');

@@ -54,6 +54,7 @@ def test_a_hymn_keeps_its_last_date_when_an_import_corrects_its_title(bishop, su
         "Ward hymns\n\nTitle;Hymn No.\nStill, Still;2\nAñoranza;1.001\n",
         "Hymn\tTitle\n002\tStill, Still\n1,001\tAñoranza",
         '2.0,"Still, Still"\n1001.0,Añoranza',
+        "\uff12;Still, Still\n1001;Añoranza",
         "2. Still, Still\n#1001 - Añoranza",
     ],
 )
@@ -88,8 +89,9 @@ def test_the_import_names_the_line_that_it_skips(bishop, line, reason):
     assert (skipped["lineNumber"], skipped["reason"]) == (3, reason)
 
 
-def test_a_table_without_hymns_is_refused(bishop):
-    assert get_error(import_text(bishop, "name,email\nAna,ana@example.org")) == (422, "no_hymns_found")
+@pytest.mark.parametrize("text", ["name,email\nAna,ana@example.org", "number,is_sacrament_hymn\n1,false"])
+def test_a_table_without_hymns_is_refused(bishop, text):
+    assert get_error(import_text(bishop, text)) == (422, "no_hymns_found")
 
 
 def test_the_list_has_a_limit(bishop):

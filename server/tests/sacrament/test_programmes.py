@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from councilbook.meetings.models import MeetingStatus
+from councilbook.sacrament.anonymization import unassign_upcoming_parts
 from dev.factories import insert_meeting, mark_meeting_approved
 from tests.support.api_user import get_error
 from tests.support.programmes import find_part, insert_sunday, patch_part
@@ -188,3 +189,14 @@ def test_participation_ignores_a_talk_that_was_not_given(bishop, sunday, speaker
     patch_part(bishop, sunday, "speaker", memberId=speaker_id, invitation=invitation)
     set_kind(bishop, sunday, kind)
     assert bishop.get("/participation").json() == []
+
+
+@pytest.mark.parametrize(("day_offset", "is_assigned"), [(7, False), (-7, True)])
+def test_a_deleted_member_loses_only_upcoming_parts(
+    bishop, session, ward, speaker_id, day_offset, is_assigned
+):
+    meeting = insert_sunday(session, ward, day_offset)
+    patch_part(bishop, meeting, "speaker", memberId=speaker_id, invitation="confirmed")
+    unassign_upcoming_parts(session, ward.members["Ruth Mbeki"])
+    part = find_part(bishop.get(f"/programmes/{meeting.id}").json(), "speaker")
+    assert (part["memberId"] == speaker_id) == is_assigned

@@ -14,19 +14,25 @@ function HistoryRow({ row: { type, callings } }: { row: Extract<Row, { callings:
   const navigation = useAppNavigation();
   const [{ id, memberName, unit, position }] = callings;
   const current = callings.filter(isCurrent);
-  const count = t('callings.list.callingCount', { count: callings.length });
+  const count = callings.length - current.length;
+  const subtitle = [
+    current.map((calling) => (type === 'person' ? calling.position : calling.memberName)).join(', '),
+    count > 0 && t(current.length > 0 ? 'callings.list.otherCount' : 'callings.list.callingCount', { count }),
+  ]
+    .filter(Boolean)
+    .join('\n');
 
   return type === 'person' ? (
     <ListRow
       leading={<Avatar name={memberName} />}
       title={memberName}
-      subtitle={[...current.map((calling) => calling.position), count].join(' · ')}
+      subtitle={subtitle}
       onPress={() => navigation.navigate('CallingPerson', { callingId: id })}
     />
   ) : (
     <ListRow
       title={position}
-      subtitle={[...current.map((calling) => calling.memberName), count].join(' · ')}
+      subtitle={subtitle}
       onPress={() => navigation.navigate('CallingPosition', { unit, position })}
     />
   );

@@ -13,12 +13,12 @@ import {
   Text,
   useSnackbar,
 } from '../../components';
+import { useActionItemMutations } from '../../lib/api/actionItems';
 import { useCurrentMember } from '../../lib/api/me';
 import { useProgrammeActions } from '../../lib/api/programmes';
 import type { Calling } from '../../lib/callings/steps';
 import type { BusinessItem } from '../../lib/callings/wardBusiness';
 import { addDays, getToday } from '../../lib/dates';
-import { useEnqueueMutation } from '../../lib/offline/hooks';
 import { getProgrammeDate, type Programme } from '../../lib/sacrament/programme';
 import { useServices } from '../../lib/services/ServicesContext';
 
@@ -32,11 +32,11 @@ interface ConfirmBusinessSheetProps {
 /** Advances what was announced, then offers a "set apart" action item for each sustained calling. */
 export function ConfirmBusinessSheet({ programme, items, onClose }: ConfirmBusinessSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { haptics, ids } = useServices();
+  const { haptics } = useServices();
   const { showMessage } = useSnackbar();
   const { member, timeZone } = useCurrentMember();
   const { confirmBusiness } = useProgrammeActions();
-  const enqueueMutation = useEnqueueMutation();
+  const { createItem } = useActionItemMutations();
   const today = getToday(timeZone);
   const [uncheckedIds, setUncheckedIds] = useState<string[]>([]);
   const [sustained, setSustained] = useState<Calling[] | null>(null);
@@ -58,14 +58,7 @@ export function ConfirmBusinessSheet({ programme, items, onClose }: ConfirmBusin
   function addActionItems(callings: Calling[]) {
     for (const { position } of callings) {
       // The title has no name, because a copied name would survive the person's account deletion.
-      const title = t('sacrament.setApart.itemTitle', { position });
-      enqueueMutation(
-        {
-          endpoint: 'POST /action-items',
-          body: { id: ids.createUuid(), title, assigneeId, dueDate, meetingId },
-        },
-        { label: t('sacrament.sync.actionItem'), text: title },
-      );
+      createItem({ title: t('sacrament.setApart.itemTitle', { position }), assigneeId, dueDate }, meetingId);
     }
     onClose();
     showMessage(t('sacrament.setApart.added', { count: callings.length }));

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, Button, RowGroup, Section, useSnackbar } from '../../components';
-import { type AgendaItem, useAgendaItemActions } from '../../lib/api/agenda';
+import { type AgendaItem, useAgenda, useAgendaItemActions } from '../../lib/api/agenda';
 import { useCurrentMember } from '../../lib/api/me';
 import { type PartChanges, useProgrammeActions } from '../../lib/api/programmes';
 import {
@@ -15,14 +15,18 @@ import {
   type Programme,
 } from '../../lib/sacrament/programme';
 import { useServices } from '../../lib/services/ServicesContext';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { AgendaItemSheet } from '../agenda/AgendaItemSheet';
 import { getPartIcon, getPartLabel } from './labels';
 import { PartPicker } from './PartPicker';
 import { PartRow } from './PartRow';
 import { PartSheet } from './PartSheet';
 import { useWardBusiness } from './useWardBusiness';
 
-type OpenSheet = { type: 'add' } | { type: 'edit' | 'pick'; part: Part };
+type OpenSheet =
+  { type: 'add' } | { type: 'item'; item?: AgendaItem } | { type: 'edit' | 'pick'; part: Part };
 
+/** The agenda may not be cached when the programme is. */
 function toAgendaItem(part: Part, meetingId: string): AgendaItem {
   const unstarted = { done: false, startedAt: null, endedAt: null, elapsedSec: 0 };
   return {
@@ -40,23 +44,32 @@ export function PartList({ programme }: { programme: Programme }): ReactElement 
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { showUndo } = useSnackbar();
-  const { isLeader, organization } = useCurrentMember();
+  const navigation = useAppNavigation();
+  const agenda = useAgenda(programme.meetingId).data;
+  const { isLeader, member, organization } = useCurrentMember();
   const { addPart, updatePart } = useProgrammeActions();
   const { deleteItem, restoreItem } = useAgendaItemActions();
   const business = useWardBusiness(programme).data ?? [];
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const { meetingId } = programme;
   const parts = listActiveParts(programme);
-  const canPlan = isLeader && programme.status !== 'approved';
+  const isEditable = programme.status !== 'approved';
+  const canPlan = isLeader && isEditable;
   const closeSheet = () => setSheet(null);
   const businessSummary = (['release', 'sustain'] as const)
     .map((action) => ({ action, count: business.filter((item) => item.action === action).length }))
     .flatMap(({ action, count }) => (count > 0 ? t(`sacrament.business.${action}Count`, { count }) : []))
     .join(', ');
 
-  function openPart(part: Part) {
+  function getPressHandler(part: Part) {
+    if (!part.kind) {
+      const item = agenda?.items.find(({ id }) => id === part.id);
+      const canEdit = canPlan || (isEditable && item?.createdBy === member.id);
+      return item && canEdit ? () => setSheet({ type: 'item', item }) : undefined;
+    }
     // An open hymn or prayer needs only a choice, so its picker opens at once.
-    setSheet({ type: isPartOpen(part) && !getPartRule(part).hasTopic ? 'pick' : 'edit', part });
+    const type = isPartOpen(part) && !getPartRule(part).hasTopic ? 'pick' : 'edit';
+    return canPlan ? () => setSheet({ type, part }) : undefined;
   }
 
   function savePart(part: Part, changes: PartChanges) {
@@ -74,35 +87,57 @@ export function PartList({ programme }: { programme: Programme }): ReactElement 
   }
 
   return (
-    <Section title={t('sacrament.programme.order')}>
+    <Section
+      title={t('sacrament.programme.order')}
+      action={
+        canPlan
+          ? {
+              label: t('sacrament.programme.reorder'),
+              icon: 'swap-vertical',
+              onPress: () => navigation.navigate('ProgrammeOrder', { meetingId }),
+            }
+          : undefined
+      }
+    >
       <RowGroup>
         {parts.map((part) => (
           <PartRow
             key={part.id}
             part={part}
             summary={part.kind === 'wardBusiness' ? businessSummary : undefined}
-            onPress={canPlan ? () => openPart(part) : undefined}
+            onPress={getPressHandler(part)}
           />
         ))}
       </RowGroup>
-      {canPlan && (
+      {(canPlan || (isEditable && agenda)) && (
         <Button
           label={t('sacrament.programme.add')}
           icon="add"
           variant="text"
-          onPress={() => setSheet({ type: 'add' })}
+          onPress={() => setSheet({ type: canPlan ? 'add' : 'item' })}
         />
       )}
       {sheet?.type === 'add' && (
         <ActionSheet
           title={t('sacrament.programme.add')}
           onClose={closeSheet}
-          actions={listAddableKinds(programme).map((kind) => ({
-            label: getPartLabel({ kind, title: '' }, organization.unitType),
-            icon: getPartIcon({ kind }),
-            onPress: () => addPart(meetingId, kind),
-          }))}
+          actions={[
+            ...listAddableKinds(programme).map((kind) => ({
+              label: getPartLabel({ kind, title: '' }, organization.unitType),
+              icon: getPartIcon({ kind }),
+              onPress: () => addPart(meetingId, kind),
+            })),
+            {
+              label: t('sacrament.programme.otherItem'),
+              icon: 'create-outline',
+              isDisabled: !agenda,
+              onPress: () => setSheet({ type: 'item' }),
+            },
+          ]}
         />
+      )}
+      {sheet?.type === 'item' && agenda && (
+        <AgendaItemSheet agenda={agenda} item={sheet.item} onClose={closeSheet} />
       )}
       {sheet?.type === 'pick' && (
         <PartPicker

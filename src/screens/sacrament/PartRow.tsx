@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -21,11 +21,10 @@ interface PartRowProps {
   /** Shown above the notes. */
   summary?: string;
   onPress?: () => void;
-  leadingControl?: ReactNode;
 }
 
 /** The part's name above its person or hymn; amber while it is open. */
-export function PartRow({ part, summary, ...rowProps }: PartRowProps): ReactElement {
+export function PartRow({ part, summary, onPress }: PartRowProps): ReactElement {
   const { t } = useTranslation();
   const { tints } = useTheme();
   const getMemberName = useGetMemberName();
@@ -45,7 +44,7 @@ export function PartRow({ part, summary, ...rowProps }: PartRowProps): ReactElem
   return (
     <View style={isOpen && { backgroundColor: tints.warning.background }}>
       <ListRow
-        {...rowProps}
+        onPress={onPress}
         overline={hasSlot ? label : undefined}
         title={hasSlot ? value || placeholder : label}
         subtitle={[!person && name, part.topic, summary, part.notes].filter(Boolean).join('\n')}

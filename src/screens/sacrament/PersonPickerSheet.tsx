@@ -91,6 +91,8 @@ export function PersonPickerSheet({
       )}
       {members.data ? (
         <FlashList
+          // A new order starts at the top, and keeps the screen reader's order equal to the visible one.
+          key={order}
           data={matches}
           keyExtractor={({ id }) => id}
           keyboardShouldPersistTaps="handled"

@@ -34,15 +34,17 @@ const PUBLIC_STYLES = `
 `;
 
 const CONDUCTING_STYLES = `
-  body { font-size: 11.5pt; }
-  td { padding-block: 5pt; }
-  td.label { width: 26%; color: ${colors.textSecondary}; }
-  td.time { width: 10%; color: ${colors.textSecondary}; text-align: right; white-space: nowrap; padding-right: 0; }
+  body { font-size: 10.5pt; line-height: 1.35; }
+  header { margin-bottom: 6pt; padding-bottom: 6pt; }
+  td { padding-top: 3.5pt; padding-bottom: 3.5pt; }
+  td p { margin: 0; }
+  td.label { width: 22%; color: ${colors.textSecondary}; }
+  td.time { width: 8%; color: ${colors.textSecondary}; text-align: right; white-space: nowrap; padding-right: 0; }
   tr.business { break-inside: auto; }
   .theme { margin-bottom: 6pt; font-style: italic; }
   .blank { display: inline-block; width: 70%; height: 14pt; border-bottom: 0.5pt solid ${colors.outline}; }
   .confidential { margin-bottom: 6pt; padding: 4pt 8pt; border: 1pt solid ${tints.warning.text}; color: ${tints.warning.text}; font-size: 9.5pt; }
-  .prompt { color: ${colors.textSecondary}; font-size: 10pt; font-style: italic; }
+  .prompt { color: ${colors.textSecondary}; font-size: 9.5pt; font-style: italic; }
 `;
 
 function renderPartValue(part: Part, { getMemberName }: DocumentContext): Html {
@@ -86,6 +88,7 @@ export function renderPublicProgramme(context: DocumentContext): string {
       getAssigneeId(part) ?? part.hymnNumber ?? (part.hymnTitle || (!person && part.topic)),
     );
     const hasSlot = Boolean(person ?? hasHymn);
+    const isByInvitation = person === 'prayer' && !hasValue;
     if (part.kind === 'wardBusiness' || (isKindSpecific && hasSlot && !hasValue)) return null;
     if (!hasSlot && !hasValue)
       return html`<tr>
@@ -93,7 +96,9 @@ export function renderPublicProgramme(context: DocumentContext): string {
       </tr>`;
     return html`<tr>
       <td class="label">${label}</td>
-      <td class="value">${renderPartValue(part, context)}</td>
+      <td class="value">
+        ${isByInvitation ? i18n.t('sacrament.documents.byInvitation') : renderPartValue(part, context)}
+      </td>
     </tr>`;
   });
   const body = html`<table>

@@ -16,9 +16,8 @@ def anonymize_member_callings(session: Session, member: Member) -> None:
     entered under that name before the member joined is linked to the member, and so loses the name.
     """
     today = get_local_date(session.get_one(Organization, member.org_id).time_zone)
-    is_holder = or_(
-        Calling.member_id == member.id, func.lower(Calling.member_name) == func.lower(member.display_name)
-    )
+    names = [func.lower(name) for name in (member.display_name, member.roster_name) if name]
+    is_holder = or_(Calling.member_id == member.id, func.lower(Calling.member_name).in_(names))
     callings = session.scalars(
         select(Calling).where(Calling.org_id == member.org_id, is_holder).with_for_update()
     ).all()

@@ -1,6 +1,7 @@
 """Finds hymns in the rows of an imported table."""
 
 import re
+import unicodedata
 from dataclasses import dataclass, field
 
 from councilbook.core.tables import TableRow
@@ -90,10 +91,11 @@ def _parse_headerless_row(cells: list[str]) -> TableHymn | str:
 
 
 def _build_hymn(number_text: str, title: str, is_sacrament_hymn: bool | None) -> TableHymn | str:
-    match = NUMBER.fullmatch(number_text)
+    match = NUMBER.fullmatch(unicodedata.normalize("NFKC", number_text))
     if number_text and match is None:
         return "invalidNumber"
-    if not 0 < len(title) <= MAX_TITLE_LENGTH:
+    # In a table without a title column, the cell after the number is a flag.
+    if not 0 < len(title) <= MAX_TITLE_LENGTH or title.casefold() in {"true", "false"}:
         return "invalidTitle"
     number = int("".join(match.groups(""))) if match else None
     return TableHymn(number, title, is_sacrament_hymn)
