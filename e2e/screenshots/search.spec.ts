@@ -9,9 +9,11 @@ test('search', async ({ sampleWard, openApp }) => {
   const searchBox = page.getByRole('searchbox');
   await captureScreen(page, 'search-start');
 
-  await searchBox.fill('food dri');
+  await searchBox.fill('donat');
   await expect(page.getByRole('group', { name: 'Decisions' })).toBeVisible();
   await captureScreen(page, 'search-results');
+  await page.getByRole('group', { name: 'Transcripts' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'search-transcripts');
 
   await searchBox.fill('zebra');
   await expect(page.getByText('No results for “zebra”')).toBeVisible();

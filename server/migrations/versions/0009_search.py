@@ -124,9 +124,9 @@ CREATE FUNCTION build_search_query(words text[], suffix text, operator text) RET
 LANGUAGE sql IMMUTABLE
 RETURN (SELECT string_agg(quote_literal(word) || suffix, operator)::tsquery FROM unnest(words) AS word);
 
--- Returns the member's visible documents that match, from the date nearest to the present. The access
--- conditions repeat the SELECT policies of meetings and action_items. With `segment_query`, the vectors
--- are read in sorted order, and only until `row_limit` of them match.
+-- Returns the member's visible documents that match, from the latest; meetings, which can be in the future,
+-- from the nearest. The access conditions repeat the SELECT policies of meetings and action_items.
+-- With `segment_query`, the vectors are read in sorted order, and only until `row_limit` of them match.
 CREATE FUNCTION find_search_documents(
     target_kind text, series_ids uuid[], document_query tsquery, segment_query tsquery, row_limit integer
 ) RETURNS SETOF search_documents LANGUAGE plpgsql STABLE AS $$
@@ -141,8 +141,8 @@ BEGIN
                 WHERE (SELECT get_member_id()) IN (assignee_id, assigned_by, reassigned_by)
             ))
         )
-        ORDER BY abs(date_part('epoch', occurred_at) - (SELECT date_part('epoch', now()))),
-            source_id, first_segment_index
+        ORDER BY CASE WHEN target_kind = 'meeting' THEN abs(date_part('epoch', occurred_at - now())) END,
+            occurred_at DESC, source_id, first_segment_index
         LIMIT CASE WHEN segment_query IS NULL THEN row_limit END
     ) AS candidates
     WHERE segment_query IS NULL OR vector @@ segment_query

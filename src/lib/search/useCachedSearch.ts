@@ -1,8 +1,8 @@
-import { useUserSession } from '../session/UserSessionContext';
 import { useActionItemOverlay } from '../api/actionItems';
 import { getCachedActionItems } from '../api/cachedRecords';
 import type { SearchResults } from '../api/search';
 import { useOfflineState } from '../offline/hooks';
+import { useUserSession } from '../session/UserSessionContext';
 import { listCachedPassages } from './cachedPassages';
 import { rankPassages } from './rankPassages';
 

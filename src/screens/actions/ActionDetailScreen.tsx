@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
+  Card,
   HeaderButton,
   ListRow,
   Notice,
@@ -14,7 +15,7 @@ import {
   Text,
   useSnackbar,
 } from '../../components';
-import { type ActionItem, canEdit, isUnfinished } from '../../lib/actionItems/rules';
+import { type ActionItem, canEdit, isOverdue, isUnfinished } from '../../lib/actionItems/rules';
 import { useActionItem, useActionItemMutations } from '../../lib/api/actionItems';
 import { getErrorMessage } from '../../lib/api/errors';
 import { useCurrentMember } from '../../lib/api/me';
@@ -88,7 +89,7 @@ function ActionDetail({ item, query }: { item: ActionItem; query: QueryState<Act
   return (
     <Screen onRefresh={refreshItem} footer={isAllowed && <StatusButtons item={item} />}>
       <StaleNotice query={query} />
-      <View style={styles.heading}>
+      <Card tint={isOverdue(item, today) ? 'danger' : undefined}>
         <Text role="heading" variant="heading" selectable>
           {item.title}
         </Text>
@@ -96,7 +97,7 @@ function ActionDetail({ item, query }: { item: ActionItem; query: QueryState<Act
           <StatusPill status={item.status} />
           {isOpen && <DuePill item={item} today={today} />}
         </View>
-      </View>
+      </Card>
       {canShare && !hasAssigneeAccount && (
         <Notice
           icon="share-outline"
@@ -197,6 +198,5 @@ function ActionFacts({ item }: { item: ActionItem }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.sm },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

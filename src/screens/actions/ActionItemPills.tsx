@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { type IconName, Pill } from '../../components';
 import { type ActionItem, type ActionItemStatus, getDueGroup } from '../../lib/actionItems/rules';
-import { countDays, formatDate } from '../../lib/dates';
+import { useCurrentMember } from '../../lib/api/me';
+import { countDays, formatDate, formatInstant } from '../../lib/dates';
 import type { TintName } from '../../theme';
 
 const STATUS_STYLES: Record<ActionItemStatus, { tint: TintName; icon: IconName }> = {
@@ -13,9 +14,18 @@ const STATUS_STYLES: Record<ActionItemStatus, { tint: TintName; icon: IconName }
   cancelled: { tint: 'neutral', icon: 'close' },
 };
 
-export function StatusPill({ status }: { status: ActionItemStatus }): ReactElement {
+interface StatusPillProps {
+  status: ActionItemStatus;
+  /** Adds its date to the label. */
+  finishedAt?: string | null;
+}
+
+export function StatusPill({ status, finishedAt }: StatusPillProps): ReactElement {
   const { t } = useTranslation();
-  return <Pill label={t(`actions.status.${status}`)} {...STATUS_STYLES[status]} />;
+  const { timeZone } = useCurrentMember();
+  const name = t(`actions.status.${status}`);
+  const label = finishedAt ? `${name} ${formatInstant(finishedAt, timeZone, 'shortDate')}` : name;
+  return <Pill label={label} {...STATUS_STYLES[status]} />;
 }
 
 /** The due date of an unfinished item, relative to `today` when it is near. */

@@ -36,7 +36,7 @@ export function ActionItemRow({ item, today, showsAssignee }: ActionItemRowProps
       }
     >
       {isUnfinished(item.status) && <DuePill item={item} today={today} />}
-      {item.status !== 'open' && <StatusPill status={item.status} />}
+      {item.status !== 'open' && <StatusPill status={item.status} finishedAt={item.finishedAt} />}
       {showsAssignee && assigneeName && <PersonChip name={assigneeName} />}
       {item.commentCount > 0 && <Pill label={t('actions.comments.count', { count: item.commentCount })} />}
     </ListRow>

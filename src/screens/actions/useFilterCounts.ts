@@ -10,8 +10,8 @@ export type ListedStatus = (typeof STATUS_FILTERS)[number];
 interface FilterCounts {
   /** The number of unfinished items. */
   byScope: Record<ActionItemScope, number | undefined>;
-  /** Within the selected scope. */
-  byStatus: Record<ListedStatus, number | undefined>;
+  /** Within the selected scope, whose own count is that of 'unfinished'. */
+  byStatus: Partial<Record<ListedStatus, number>>;
 }
 
 /** A fully loaded list includes the unsent edits, so its length is preferred to the server's count. */
@@ -47,7 +47,6 @@ export function useFilterCounts(scope: ActionItemScope): FilterCounts {
       all: countUnfinished('all'),
     },
     byStatus: {
-      unfinished: countUnfinished(scope),
       inProgress: countItems(inProgressList, counts?.[scope]?.inProgress),
       done: countItems(doneList, counts?.[scope]?.done),
       cancelled: countItems(cancelledList, counts?.[scope]?.cancelled),

@@ -43,7 +43,7 @@ def list_action_items(session: Session, actor: Actor, query: ActionItemQuery) ->
         query=query,
         is_descending=is_finished,
     )
-    return Page(items=[ActionItemRead.model_validate(row) for row in rows], next_cursor=next_cursor)
+    return Page(items=[ActionItemRead.model_validate(row._asdict()) for row in rows], next_cursor=next_cursor)
 
 
 def count_action_items(session: Session, actor: Actor) -> ActionItemCounts:
