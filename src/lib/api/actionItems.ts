@@ -35,8 +35,9 @@ export function useActionItemOverlay(): ActionItemOverlay {
 export function useActionItems(filter: ActionItemFilter, { isEnabled = true } = {}): ListState<ActionItem> {
   const memberId = useCurrentMember().member.id;
   const overlay = useActionItemOverlay();
+  const { scope, status, meetingId, seriesId } = filter;
   // 'open' and 'inProgress' are taken from the unfinished list, which is always cached for offline use.
-  const requestedStatus = filter.status && isUnfinished(filter.status) ? 'unfinished' : filter.status;
+  const requestedStatus = status && isUnfinished(status) ? 'unfinished' : status;
   const list = useApiList(
     'GET /action-items',
     { query: { ...filter, status: requestedStatus } },
@@ -44,13 +45,17 @@ export function useActionItems(filter: ActionItemFilter, { isEnabled = true } = 
   );
 
   // A narrowed list can be too short to scroll, and one with every status is read as a whole.
-  const needsEveryPage = !filter.status || filter.status !== requestedStatus;
-  const { hasMore, isFetching, error, loadMore } = list;
+  const needsEveryPage = !status || status !== requestedStatus;
+  const { data: items, hasMore, isFetching, error, loadMore } = list;
   useEffect(() => {
     if (needsEveryPage && hasMore && !isFetching && !error) loadMore();
   }, [needsEveryPage, hasMore, isFetching, error, loadMore]);
 
-  return { ...list, data: list.data && selectActionItems(list.data, filter, memberId) };
+  const data = useMemo(
+    () => items && selectActionItems(items, { scope, status, meetingId, seriesId }, memberId),
+    [items, scope, status, meetingId, seriesId, memberId],
+  );
+  return { ...list, data };
 }
 
 /** Starts from a list's cached copy, so that an item opens at once and offline. */

@@ -8,8 +8,6 @@ import { type ListState, useApiList } from './useApiList';
 
 export type Comment = Schemas['CommentRead'];
 
-export const MAX_COMMENT_LENGTH = 2000;
-
 interface CommentListState extends ListState<Comment> {
   /** From the latest. Without a cached response, these are only the comments written on this phone. */
   comments: Comment[];

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Sheet, TextField } from '../../components';
-import { MAX_COMMENT_LENGTH } from '../../lib/api/comments';
+import { MAX_LENGTH } from '../../lib/api/limits';
 import { useServices } from '../../lib/services/ServicesContext';
 
 interface CommentSheetProps {
@@ -61,7 +61,7 @@ export function CommentSheet({
         label={fieldLabel}
         value={text}
         onChangeText={setText}
-        maxLength={MAX_COMMENT_LENGTH}
+        maxLength={MAX_LENGTH.comment}
         multiline
         autoFocus
         hint={t('actions.comments.audience')}
