@@ -30,6 +30,7 @@ test('agenda', async ({ sampleWard, openApp }) => {
   await page.mouse.move(200, 400);
   await page.mouse.wheel(0, 2000);
   await captureScreen(page, 'agenda-assignments');
+  await page.mouse.wheel(0, -2000);
   await captureLoadStates(page, 'agenda', { hasNoAccessState: true });
 
   const memberPage = await openApp(sampleWard.people.councilMember, `/meetings/${meetingId}`);

@@ -166,3 +166,14 @@ def test_invalid_rule_is_rejected(bishop, series, fields):
 
 def test_leader_outside_series_cannot_set_schedule(president, ward):
     assert get_error(put_schedule(president, ward.series["bishopric"])) == (403, "not_visible")
+
+
+def test_sacrament_occurrence_gets_the_template(bishop, ward):
+    put_schedule(bishop, ward.series["sacrament"], recurrence=WEEKLY)
+    assert "Opening hymn" in list_titles(bishop, list_meetings(bishop)[0]["id"])
+
+
+def test_removing_recurrence_deletes_unplanned_sacrament_meetings(bishop, ward):
+    put_schedule(bishop, ward.series["sacrament"], recurrence=WEEKLY)
+    put_schedule(bishop, ward.series["sacrament"]).raise_for_status()
+    assert list_meetings(bishop) == []

@@ -13,6 +13,7 @@ import { useMeetingSeries } from '../meetings/useMeetingSeries';
 import { RecordingPanel } from '../recorder/RecordingPanel';
 import { SacramentProgramme } from '../sacrament/SacramentProgramme';
 import { WardBusiness } from '../sacrament/WardBusiness';
+import { MeetingAudience } from '../settings/MeetingAudience';
 import { AgendaItemList } from './AgendaItemList';
 import { AgendaItemSheet } from './AgendaItemSheet';
 import { AgendaMenu } from './AgendaMenu';
@@ -57,7 +58,6 @@ function LoadedAgenda({ agenda, query }: { agenda: Agenda; query: QueryState<Age
   const isLive = meeting.status === 'live';
   const isSacrament = series?.type === 'sacrament';
   const showsProgramme = isSacrament && !isLive;
-  const hasFooter = isPlanned(meeting) && (isLeader || !showsProgramme);
   const currentMarks = marks.filter(({ agendaItemId }) => agendaItemId === meeting.currentItemId);
   const earlierMarks = marks.filter((mark) => !currentMarks.includes(mark));
 
@@ -70,14 +70,14 @@ function LoadedAgenda({ agenda, query }: { agenda: Agenda; query: QueryState<Age
     if (isLive) scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [isLive, scrollRef]);
 
+  function renderFooter() {
+    if (isLive) return isSacrament ? null : <MarkButtons agenda={agenda} />;
+    if (!isPlanned(meeting) || (showsProgramme && !isLeader)) return null;
+    return <PlanningFooter agenda={agenda} onAddItem={showsProgramme ? undefined : openNewItem} />;
+  }
+
   return (
-    <Screen
-      scrollRef={scrollRef}
-      onRefresh={query.refetch}
-      footer={
-        hasFooter && <PlanningFooter agenda={agenda} onAddItem={showsProgramme ? undefined : openNewItem} />
-      }
-    >
+    <Screen scrollRef={scrollRef} onRefresh={query.refetch} footer={renderFooter()}>
       <StaleNotice query={query} />
       <StatusNotice meeting={meeting} />
       {isLive ? (
@@ -89,11 +89,7 @@ function LoadedAgenda({ agenda, query }: { agenda: Agenda; query: QueryState<Age
             onEditNotes={(item) => setSheet({ type: 'item', item, isNotesOnly: true })}
             onEnd={openEndSheet}
           />
-          {isSacrament ? (
-            <WardBusiness meetingId={meeting.id} isHiddenWhenEmpty />
-          ) : (
-            <MarkButtons agenda={agenda} />
-          )}
+          {isSacrament && <WardBusiness meetingId={meeting.id} isHiddenWhenEmpty />}
           <MarkList agenda={agenda} marks={currentMarks} onOpenMark={openMark} />
         </>
       ) : (
@@ -119,8 +115,9 @@ function LoadedAgenda({ agenda, query }: { agenda: Agenda; query: QueryState<Age
           <MarkList agenda={agenda} marks={earlierMarks} onOpenMark={openMark} />
         </Section>
       )}
-      {!isSacrament && (isPlanned(meeting) || isLive) && <SeriesActionsSection seriesId={meeting.seriesId} />}
       {meeting.startedAt && <Attendance agenda={agenda} />}
+      {!isSacrament && (isPlanned(meeting) || isLive) && <SeriesActionsSection seriesId={meeting.seriesId} />}
+      <MeetingAudience seriesId={meeting.seriesId} />
       {isLive && isLeader && (
         <Button
           label={t('agenda.end')}

@@ -1,31 +1,23 @@
 import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, ConfirmDialog, HeaderButton, type SheetAction, useSnackbar } from '../../components';
+import { ActionSheet, ConfirmDialog, HeaderButton, type SheetAction } from '../../components';
 import type { Agenda } from '../../lib/api/agenda';
 import { useCurrentMember } from '../../lib/api/me';
 import { isPlanned, useMeetingActions } from '../../lib/api/meetings';
-import { useServices } from '../../lib/services/ServicesContext';
-import { MINUTE_MS } from '../../lib/useServerTime';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useMeetingSeries } from '../meetings/useMeetingSeries';
 import { AgendaPrintSheet } from './AgendaPrintSheet';
-import { sumMinutes } from './timing';
-
-/** An agenda that is still being filled would otherwise block only a few minutes. */
-const MIN_CALENDAR_MINUTES = 30;
 
 /** The header's title and menu, and the sheets that the menu opens. */
 export function AgendaMenu({ agenda, onEnd }: { agenda: Agenda; onEnd: () => void }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { calendar } = useServices();
-  const { showMessage } = useSnackbar();
   const { isLeader } = useCurrentMember();
   const { cancelMeeting } = useMeetingActions();
   const [overlay, setOverlay] = useState<'menu' | 'print' | 'cancel' | null>(null);
-  const { meeting, items } = agenda;
-  const { id, seriesId, title, location, status } = meeting;
+  const { meeting } = agenda;
+  const { id, seriesId, title, status } = meeting;
   const isSacrament = useMeetingSeries(meeting)?.type === 'sacrament';
   const closeOverlay = () => setOverlay(null);
 
@@ -42,16 +34,6 @@ export function AgendaMenu({ agenda, onEnd }: { agenda: Agenda; onEnd: () => voi
     });
     return () => navigation.setOptions({ title: t('agenda.title'), headerRight: undefined });
   }, [navigation, title, t]);
-
-  function addToCalendar() {
-    const startsAt = new Date(meeting.startsAt);
-    const endsAt = new Date(
-      startsAt.getTime() + Math.max(MIN_CALENDAR_MINUTES, sumMinutes(items)) * MINUTE_MS,
-    );
-    calendar
-      .addEvent({ title, location, startsAt, endsAt })
-      .catch(() => showMessage(t('agenda.menu.calendarFailed')));
-  }
 
   function listActions(): SheetAction[] {
     const actions: (SheetAction | false)[] = [
@@ -72,11 +54,6 @@ export function AgendaMenu({ agenda, onEnd }: { agenda: Agenda; onEnd: () => voi
         label: t('agenda.menu.print'),
         icon: 'print-outline',
         onPress: () => setOverlay('print'),
-      },
-      isPlanned(meeting) && {
-        label: t('agenda.menu.calendar'),
-        icon: 'calendar-outline',
-        onPress: addToCalendar,
       },
       isLeader &&
         isPlanned(meeting) && {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import type { Meeting } from '../../lib/api/meetings';
 import type { Member } from '../../lib/api/members';
@@ -18,6 +19,9 @@ const liveMeeting = {
   startedAt,
   currentItemStartedAt: startedAt,
 } as const;
+
+// The test renderer has no native scroll view for the sortable list to observe.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 async function renderAgenda(meeting: Partial<Meeting> = {}, role: Member['role'] = 'leader') {
   const context = await renderScreen(AgendaScreen, {
@@ -105,7 +109,6 @@ describe('planning', () => {
 
   test('the calendar event has no agenda content', async () => {
     const { services } = await renderAgenda();
-    await pressButton('More options');
     await pressButton('Add to calendar');
     expect(services.calendar.addEvent).toHaveBeenCalledWith({
       title: 'Ward Council',
@@ -124,10 +127,10 @@ describe('live mode', () => {
     expect(screen.getByRole('checkbox', { name: 'Budget is done' })).toBeChecked();
   });
 
-  test('Back reopens the previous item', async () => {
+  test('Previous reopens the finished item', async () => {
     await renderAgenda(liveMeeting);
     await pressButton('Next item');
-    await pressButton('Back to Budget');
+    await pressButton('Previous item, Budget');
     expect(screen.getByRole('heading', { name: 'Budget' })).toBeOnTheScreen();
   });
 

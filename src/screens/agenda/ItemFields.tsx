@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow, MemberField, NumberStepper, TextField } from '../../components';
 import { type AgendaItem, ITEM_MINUTES } from '../../lib/api/agenda';
 import { MAX_LENGTH } from '../../lib/api/limits';
+import { spacing } from '../../theme';
 
 const COMMON_MINUTES = [2, 5, 10, 15, 20, 30, 45, 60];
 
@@ -45,7 +46,7 @@ export function ItemFields({
         preferredIds={seriesMemberIds}
         isClearable
       />
-      <View>
+      <View style={styles.minutes}>
         <NumberStepper
           label={t('agenda.item.minutes')}
           value={values.minutes}
@@ -69,3 +70,7 @@ export function ItemFields({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  minutes: { gap: spacing.xs },
+});

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
-import { Button, ListRow, RowGroup } from '../../components';
+import { Button, ListRow, RowGroup, useSnackbar } from '../../components';
 import type { Agenda } from '../../lib/api/agenda';
 import { type DraftEntry, useDraftEntries, useDraftEntryMutations } from '../../lib/api/draftEntries';
 import { useCurrentMember } from '../../lib/api/me';
@@ -31,11 +30,12 @@ export function MarkButtons({ agenda }: { agenda: Agenda }): ReactElement {
   const { t } = useTranslation();
   const { api } = useUserSession();
   const { haptics } = useServices();
-  const { createEntry } = useDraftEntryMutations();
+  const { showUndo } = useSnackbar();
+  const { createEntry, deleteEntry } = useDraftEntryMutations();
 
   function createMark(kind: MarkKind) {
     const markedAt = new Date(api.getServerTime()).toISOString();
-    createEntry({
+    const markId = createEntry({
       meetingId: agenda.meeting.id,
       kind,
       text: '',
@@ -43,7 +43,7 @@ export function MarkButtons({ agenda }: { agenda: Agenda }): ReactElement {
       markedAt,
     });
     haptics.confirm();
-    AccessibilityInfo.announceForAccessibility(t('agenda.marks.addDetails'));
+    showUndo(t(`agenda.marks.${kind}Saved`), () => deleteEntry(markId));
   }
 
   return (

@@ -2,19 +2,37 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Text } from '../../components';
+import { Card, IconButton, Text, useSnackbar } from '../../components';
 import type { Agenda } from '../../lib/api/agenda';
 import { useCurrentMember } from '../../lib/api/me';
+import { isPlanned } from '../../lib/api/meetings';
 import { formatInstant } from '../../lib/dates';
+import { useServices } from '../../lib/services/ServicesContext';
+import { MINUTE_MS } from '../../lib/useServerTime';
 import { createStyles, spacing } from '../../theme';
 import { MeetingDateTile } from '../meetings/MeetingDateTile';
-import { describeAgendaLength, getPlannedTime } from './timing';
+import { describeAgendaLength, getPlannedTime, sumMinutes } from './timing';
+
+/** An agenda that is still being filled would otherwise block only a few minutes. */
+const MIN_CALENDAR_MINUTES = 30;
 
 export function SummaryCard({ agenda }: { agenda: Agenda }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { timeZone } = useCurrentMember();
+  const { calendar } = useServices();
+  const { showMessage } = useSnackbar();
   const { meeting, items } = agenda;
+
+  function addToCalendar() {
+    const startsAt = new Date(meeting.startsAt);
+    const endsAt = new Date(
+      startsAt.getTime() + Math.max(MIN_CALENDAR_MINUTES, sumMinutes(items)) * MINUTE_MS,
+    );
+    calendar
+      .addEvent({ title: meeting.title, location: meeting.location, startsAt, endsAt })
+      .catch(() => showMessage(t('agenda.calendar.failed')));
+  }
 
   return (
     <Card>
@@ -28,6 +46,9 @@ export function SummaryCard({ agenda }: { agenda: Agenda }): ReactElement {
               .join(' · ')}
           </Text>
         </View>
+        {isPlanned(meeting) && (
+          <IconButton icon="calendar-outline" label={t('agenda.calendar.add')} onPress={addToCalendar} />
+        )}
       </View>
       {items.length > 0 && (
         <View style={styles.totals}>

@@ -56,9 +56,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
 
   return (
     <Screen
-      onRefresh={() =>
-        Promise.race([query.refetch(), queryClient.invalidateQueries(undefined, { cancelRefetch: false })])
-      }
+      onRefresh={async () => query.isOffline || queryClient.invalidateQueries()}
       floatingButton={
         isLeader &&
         meetings.length > 0 && (

@@ -35,8 +35,8 @@ test('the series filter works offline', async () => {
   expect(screen.queryByText('Next council')).toBeNull();
 });
 
-test('a past meeting that never started is marked as not held', async () => {
+test('a past meeting that never started says so', async () => {
   await renderList();
   await fireEvent.press(screen.getByRole('tab', { name: 'Past' }));
-  expect(await screen.findByRole('button', { name: /Missed council.*Not held/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Missed council.*Never started/ })).toBeOnTheScreen();
 });

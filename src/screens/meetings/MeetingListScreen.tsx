@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Chip,
@@ -18,6 +19,7 @@ import { type MeetingSummary, useMeetingList } from '../../lib/api/meetings';
 import { useSeriesList } from '../../lib/api/series';
 import { toZonedTime } from '../../lib/dates';
 import type { ScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
 import { MeetingRow } from './MeetingRow';
 
 const PERIODS = ['upcoming', 'past'] as const;
@@ -99,12 +101,14 @@ export function MeetingListScreen({ navigation }: ScreenProps<'MeetingList'>): R
       data={groupByMonth(query.data ?? [], timeZone)}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
-      renderItem={({ item }) =>
+      renderItem={({ item, index }) =>
         item.type === 'month' ? (
-          <SectionHeader title={item.title} />
+          <View style={index > 0 && styles.laterMonth}>
+            <SectionHeader title={item.title} />
+          </View>
         ) : (
           <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-            <MeetingRow meeting={item.meeting} wasNotHeld={period === 'past'} />
+            <MeetingRow meeting={item.meeting} isPast={period === 'past'} />
           </RowGroupItem>
         )
       }
@@ -114,3 +118,7 @@ export function MeetingListScreen({ navigation }: ScreenProps<'MeetingList'>): R
     />
   );
 }
+
+const styles = StyleSheet.create({
+  laterMonth: { paddingTop: spacing.md },
+});

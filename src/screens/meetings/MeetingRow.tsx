@@ -7,17 +7,19 @@ import { formatInstant } from '../../lib/dates';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { MeetingDateTile } from './MeetingDateTile';
 import { MeetingStatusPill } from './MeetingStatusPill';
+import { useMeetingSeries } from './useMeetingSeries';
 
 interface MeetingRowProps {
   meeting: MeetingSummary;
-  /** True for a scheduled meeting whose day has passed. */
-  wasNotHeld?: boolean;
+  isPast?: boolean;
 }
 
-export function MeetingRow({ meeting, wasNotHeld = false }: MeetingRowProps): ReactElement {
+export function MeetingRow({ meeting, isPast = false }: MeetingRowProps): ReactElement {
   const navigation = useAppNavigation();
   const { timeZone } = useCurrentMember();
   const { id, title, startsAt, location, status } = meeting;
+  // A sacrament meeting is usually conducted from paper, and never started in the app.
+  const isSacrament = useMeetingSeries(meeting)?.type === 'sacrament';
   const details = [
     formatInstant(startsAt, timeZone, 'shortDate'),
     formatInstant(startsAt, timeZone, 'time'),
@@ -31,8 +33,8 @@ export function MeetingRow({ meeting, wasNotHeld = false }: MeetingRowProps): Re
       subtitle={details.filter(Boolean).join(' · ')}
       onPress={() => navigation.navigate('Meeting', { meetingId: id })}
     >
-      {(status !== 'scheduled' || wasNotHeld) && (
-        <MeetingStatusPill status={status === 'scheduled' ? 'notHeld' : status} />
+      {(status !== 'scheduled' || (isPast && !isSacrament)) && (
+        <MeetingStatusPill status={status === 'scheduled' ? 'neverStarted' : status} />
       )}
     </ListRow>
   );

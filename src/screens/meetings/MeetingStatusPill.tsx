@@ -6,7 +6,7 @@ import type { MeetingStatus } from '../../lib/api/meetings';
 import type { TintName } from '../../theme';
 
 /** A scheduled meeting, the usual case, has no pill. */
-type PillStatus = Exclude<MeetingStatus, 'scheduled'> | 'notHeld';
+type PillStatus = Exclude<MeetingStatus, 'scheduled'> | 'neverStarted';
 
 const STATUS_STYLES: Record<PillStatus, { tint: TintName; icon: IconName }> = {
   draft: { tint: 'neutral', icon: 'create-outline' },
@@ -15,7 +15,7 @@ const STATUS_STYLES: Record<PillStatus, { tint: TintName; icon: IconName }> = {
   review: { tint: 'warning', icon: 'document-text-outline' },
   approved: { tint: 'success', icon: 'checkmark' },
   cancelled: { tint: 'danger', icon: 'close' },
-  notHeld: { tint: 'neutral', icon: 'remove' },
+  neverStarted: { tint: 'neutral', icon: 'remove' },
 };
 
 export function MeetingStatusPill({ status }: { status: PillStatus }): ReactElement {

@@ -56,7 +56,12 @@ export function RecurrenceFields({
       location: '',
       recordingEnabled: false,
     };
-    onChange({ ...defaults, weeksOfMonth: [1], ...rule, frequency });
+    onChange({
+      ...defaults,
+      ...rule,
+      frequency,
+      weeksOfMonth: rule?.weeksOfMonth.length ? rule.weeksOfMonth : [1],
+    });
   }
 
   return (

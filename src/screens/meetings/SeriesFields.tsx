@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow, DropdownField, Field, SERIES_TYPES, TextField } from '../../components';
+import type { Schemas } from '../../lib/api/endpoints';
 import { MAX_LENGTH } from '../../lib/api/limits';
 import { useCurrentMember } from '../../lib/api/me';
 import type { Series, SeriesType } from '../../lib/api/series';
@@ -16,15 +17,22 @@ export interface SeriesChoice {
   type: SeriesType;
 }
 
+type UnitType = Schemas['UnitType'];
+
+function suggestSeriesName(type: SeriesType, unitType: UnitType): string {
+  if (type === 'other') return '';
+  if (type === 'sacrament') return i18n.t('meetings.editor.suggestedName.sacrament');
+  return i18n.t(`meetings.editor.suggestedName.${type}.${unitType}`);
+}
+
 /** Returns the first series of `type`, or a new one with the name that is usual in `unitType`. */
 export function chooseSeriesOfType(
   seriesList: readonly Series[],
   type: SeriesType,
-  unitType: string,
+  unitType: UnitType,
 ): SeriesChoice {
   const series = seriesList.find((candidate) => candidate.type === type);
-  const name = i18n.t(`meetings.editor.suggestedName.${type}`, { context: unitType, defaultValue: '' });
-  return series ?? { id: null, name, type };
+  return series ?? { id: null, name: suggestSeriesName(type, unitType), type };
 }
 
 interface SeriesFieldsProps {

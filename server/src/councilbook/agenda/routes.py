@@ -2,7 +2,8 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Header, Response
+from fastapi import APIRouter, Header, Request, Response
+from fastapi.concurrency import run_in_threadpool
 
 from councilbook.agenda import polling, service
 from councilbook.agenda.schemas import (
@@ -12,9 +13,8 @@ from councilbook.agenda.schemas import (
     AgendaItemRead,
     AgendaRead,
 )
-from councilbook.auth.actor import assume_member_role
-from councilbook.auth.dependencies import AuthSessionId, MemberRequest
-from councilbook.http.dependencies import AppRuntime, ConnectionReservation
+from councilbook.auth.dependencies import BearerCredentials, MemberRequest, get_auth_session_id
+from councilbook.http.dependencies import get_runtime
 
 router = APIRouter(tags=["agenda"])
 
@@ -24,21 +24,25 @@ router = APIRouter(tags=["agenda"])
     response_model=AgendaRead,
     responses={HTTPStatus.NOT_MODIFIED.value: {"description": "The agenda matches If-None-Match"}},
 )
-def get_agenda(
+async def get_agenda(
     meeting_id: UUID,
-    runtime: AppRuntime,
-    auth_session_id: AuthSessionId,
-    _: ConnectionReservation,
+    request: Request,
+    credentials: BearerCredentials,
     if_none_match: Annotated[str | None, Header(max_length=100)] = None,
 ) -> Response:
-    # `MemberRequest` would open a transaction and an ORM session, which an unchanged poll does not need.
-    if if_none_match and polling.is_agenda_unchanged(
-        runtime.engine, auth_session_id=auth_session_id, meeting_id=meeting_id, etag=if_none_match
-    ):
-        return Response(status_code=HTTPStatus.NOT_MODIFIED, headers={"ETag": if_none_match})
-    with runtime.owner_sessions.begin() as session:
-        assume_member_role(session, auth_session_id)
-        agenda = polling.load_agenda(session, meeting_id)
+    # Resolving `MemberRequest` and its dependencies would cost more than an unchanged poll itself.
+    runtime = await get_runtime(request)
+    auth_session_id = await get_auth_session_id(runtime, credentials)
+    async with request.app.state.connection_semaphore:
+        agenda = await run_in_threadpool(
+            polling.poll_agenda,
+            runtime,
+            auth_session_id=auth_session_id,
+            meeting_id=meeting_id,
+            etag=if_none_match,
+        )
+    if agenda is None:
+        return Response(status_code=HTTPStatus.NOT_MODIFIED, headers={"ETag": str(if_none_match)})
     return Response(
         agenda.model_dump_json(by_alias=True),
         media_type="application/json",

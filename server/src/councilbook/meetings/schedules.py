@@ -12,7 +12,6 @@ from councilbook.agenda.standing_items import list_standing_items, replace_stand
 from councilbook.auth.actor import Actor
 from councilbook.core.clock import get_current_time
 from councilbook.core.database import get_visible_row
-from councilbook.core.errors import InvalidInputError
 from councilbook.meetings.locking import lock_meeting, lock_series
 from councilbook.meetings.models import PLANNED_STATUSES, Meeting, Recurrence
 from councilbook.meetings.occurrences import generate_occurrences, mark_meetings_unedited
@@ -45,14 +44,13 @@ def list_schedules(session: Session) -> list[SeriesScheduleRead]:
 
 def replace_schedule(session: Session, actor: Actor, series_id: UUID, body: SeriesScheduleUpdate) -> None:
     series = get_visible_row(session, Series, series_id)
-    if series.type == SeriesType.SACRAMENT and body.standing_items:
-        raise InvalidInputError("standingItems must be empty for a sacrament series, which has a template")
     lock_series(session, series_id)
     meetings = _lock_future_meetings(session, series_id)
     unedited_ids = {meeting.id for meeting in meetings if meeting.revision == meeting.generated_revision}
 
     old_items = list_standing_items(session, series_id)
-    if old_items != body.standing_items:
+    # A sacrament series has a template in place of standing items.
+    if series.type != SeriesType.SACRAMENT and old_items != body.standing_items:
         replace_standing_items(session, series, body.standing_items)
         for meeting in meetings:
             update_copies(session, meeting, old_items=old_items, new_items=body.standing_items)

@@ -19,4 +19,4 @@ def extend_recurring_series(runtime: Runtime) -> None:
                 generate_occurrences(session, recurrence, time_zone)
 
 
-PERIODIC_TASKS = [PeriodicTask(extend_recurring_series, interval_sec=6 * 3600)]
+PERIODIC_TASKS = [PeriodicTask(extend_recurring_series, interval_sec=3600)]
