@@ -106,6 +106,11 @@ test('ward business and documents', async ({ openApp, sampleWard }) => {
     await printPage.pdf({ path: `screenshots/documents/${name}.pdf`, preferCSSPageSize: true });
     await printPage.close();
   }
+  await page.getByRole('button', { name: 'Meeting', exact: true }).click();
+  await captureScreen(page, 'programme-in-agenda');
+  await page.getByRole('button', { name: /^Start/ }).click();
+  await page.getByRole('button', { name: 'Confirm what was announced' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'ward-business-live');
   await page.getByRole('button', { name: 'Confirm what was announced' }).click();
   await captureScreen(page, 'ward-business-confirm');
   await page.getByRole('button', { name: 'Confirm 4 items' }).click();
