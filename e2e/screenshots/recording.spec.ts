@@ -131,6 +131,7 @@ test('player, deletion and late audio', async ({ ward, openApp }) => {
   await meeting.uploadSpeech();
   const page = await openApp(ward.people.bishop, `${meeting.url}/review`);
   await page.getByRole('slider', { name: 'Position' }).click();
+  await page.getByRole('group', { name: 'Audio player' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'recorder-player');
   await getButton(page, 'Recording options').click();
   await captureScreen(page, 'recorder-menu');

@@ -3,6 +3,7 @@
 import os
 import socket
 import sys
+import tempfile
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import ExitStack
 from pathlib import Path
@@ -175,6 +176,7 @@ def test_worker_killed_mid_job(cluster, create_upload, assert_processed_once, se
 
     assert_processed_once(upload)
     assert get_job_value(session, Job.attempt) == 2
+    assert list(Path(tempfile.gettempdir()).glob(f"councilbook-{upload.id}-*")) == []
 
 
 def test_redis_emptied(cluster, create_upload, assert_processed_once):

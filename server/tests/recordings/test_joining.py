@@ -46,11 +46,13 @@ def test_seeking_reaches_each_chunk_in_order(join, output_path, second_options):
     assert frequencies_hz == pytest.approx([440, 880], abs=10)
 
 
-def test_adts_is_copied_without_encoding(join, output_path):
-    content = encode_tone(1)
+@pytest.mark.parametrize("container_format", ["adts", "ipod"])
+def test_uniform_aac_is_copied_without_encoding(join, output_path, container_format):
+    content = encode_tone(1, container_format=container_format)
 
-    join(content)
+    join(content, content)
 
+    assert measure_duration_sec(output_path.read_bytes()) == pytest.approx(2, abs=0.1)
     with av.open(output_path) as container:
         assert all(bytes(packet) in content for packet in container.demux() if packet.size)
 

@@ -7,6 +7,8 @@ from councilbook.meetings.models import MeetingStatus
 from councilbook.minutes.models import DraftEntry
 from councilbook.organizations.models import AuditEvent
 from councilbook.recordings.models import TranscriptSegment
+from dev.factories import insert_recording
+from tests.support.query_count import count_queries
 from tests.support.api_user import get_error
 from tests.support.audio import measure_duration_sec
 
@@ -174,3 +176,21 @@ def test_deleting_after_approval_is_refused(ready_upload, bishop, approve_minute
     response = bishop.delete(ready_upload.path, params={"keepTranscript": True})
 
     assert get_error(response) == (409, "meeting_approved")
+
+
+def test_deleting_while_the_microphone_is_on_is_refused(upload, president, meeting, session):
+    meeting.status = MeetingStatus.LIVE
+    session.flush()
+
+    response = president.delete(upload.path, params={"keepTranscript": False})
+
+    assert get_error(response) == (409, "recording_in_progress")
+
+
+def test_query_count_does_not_grow_with_the_recordings(runtime, session, bishop, meeting):
+    query_counts = []
+    for _ in range(2):
+        insert_recording(session, meeting, bishop.member)
+        query_counts.append(count_queries(runtime, lambda: list_recordings(bishop, meeting)))
+
+    assert query_counts[0] == query_counts[1]

@@ -41,7 +41,7 @@ export function AudioPlayer({ player, durationSec: knownDurationSec }: AudioPlay
       ) : null}
       <SeekBar player={player} durationSec={durationSec} onSkip={skip} />
       <View style={styles.controls}>
-        <View style={styles.side} />
+        <View style={styles.spacer} />
         <View style={styles.transport}>
           <IconButton
             icon="play-back"
@@ -71,7 +71,7 @@ export function AudioPlayer({ player, durationSec: knownDurationSec }: AudioPlay
         <Touchable
           aria-label={t('recorder.player.rateLabel', { rate })}
           onPress={() => player.setRate(RATES[RATES.indexOf(rate) + 1] ?? 1)}
-          style={styles.side}
+          style={styles.rate}
         >
           <Text variant="label" color="primary" align="right" maxFontSizeMultiplier={1.3}>
             {t('recorder.player.rate', { rate })}
@@ -85,7 +85,8 @@ export function AudioPlayer({ player, durationSec: knownDurationSec }: AudioPlay
 const useStyles = createStyles(({ colors }) => ({
   controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   transport: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  side: { justifyContent: 'center', width: SIDE_WIDTH },
+  spacer: { flexShrink: 1, width: SIDE_WIDTH },
+  rate: { justifyContent: 'center', width: SIDE_WIDTH },
   playButton: {
     alignItems: 'center',
     justifyContent: 'center',

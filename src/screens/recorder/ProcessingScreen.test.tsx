@@ -58,7 +58,7 @@ test.each<[Partial<Recording>, string, RegExp]>([
   [{ state: 'transcribing', progressPercent: 62 }, 'Transcribing, current step', /62%/],
   [{ state: 'transcribing', error: 'processing_failed' }, 'Transcribing, current step', /Trying again/],
   [{ state: 'drafting' }, 'Drafting, current step', /Picking out decisions/],
-  [{ state: 'ready' }, 'Ready, done', /ready to review/],
+  [{ state: 'ready' }, 'Ready, done', /draft is ready/],
   [{ state: 'ready', hasSpeech: false }, 'Ready, done', /No speech was heard/],
   [{ ...FAILED, error: 'audio_unreadable' }, 'Transcribing, failed', /no audio that can be read/],
 ])('%j shows "%s"', async (recording, expectedStep, expectedDetail) => {
@@ -97,7 +97,7 @@ test('a leader can continue without a recording that has not arrived', async () 
   const handlers = { 'POST /recordings/{recording_id}/discard': buildRecording() };
   const { api } = await renderProcessing({ state: 'local' }, { handlers });
 
-  await pressButton('Continue without it');
+  await pressButton('Don’t wait for this recording');
   await pressButton('Continue without it');
 
   expect(api.getRequests('POST /recordings/{recording_id}/discard')).toHaveLength(1);

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconCircle, Text } from '../../components';
 import { useCurrentMember } from '../../lib/api/me';
 import { useGetMemberName } from '../../lib/api/members';
-import { formatDuration, formatInstant } from '../../lib/dates';
+import { formatInstant } from '../../lib/dates';
 import { spacing, type TintName } from '../../theme';
 
 interface RecordingHeaderProps {
@@ -27,7 +27,11 @@ export function RecordingHeader({
   const { t } = useTranslation();
   const { timeZone } = useCurrentMember();
   const name = useGetMemberName()(startedBy);
-  const details = [durationSec > 0 && formatDuration(durationSec), name].filter(Boolean).join(' · ');
+  const length =
+    durationSec < 60
+      ? t('recorder.processing.secondCount', { count: Math.ceil(durationSec) })
+      : t('common.minuteCount', { count: Math.round(durationSec / 60) });
+  const details = [durationSec > 0 && length, name].filter(Boolean).join(' · ');
 
   return (
     <View style={styles.header}>

@@ -40,7 +40,7 @@ function RecordingCommandDialog({
     <ConfirmDialog
       title={t(`recorder.menu.${command}Title`)}
       message={t(`recorder.menu.${command}Message`)}
-      confirmLabel={t(command === 'discard' ? 'recorder.menu.discard' : 'common.delete')}
+      confirmLabel={t(command === 'discard' ? 'recorder.menu.discardConfirm' : 'common.delete')}
       isDestructive={command !== 'discard'}
       isPending={isPending}
       error={error && getErrorMessage(error)}

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, Card, ConfirmDialog, Notice } from '../../components';
 import { getErrorCodeMessage } from '../../lib/api/errors';
@@ -7,6 +8,7 @@ import { useEnqueueMutation } from '../../lib/offline/hooks';
 import { getDurationSec, type LocalRecording } from '../../lib/recording/LocalRecordingStore';
 import { useRecordingControllers } from '../../lib/recording/RecorderProvider';
 import { useLocalRecordingPlayer } from '../../lib/recording/useRecordingPlayer';
+import { spacing } from '../../theme';
 import { RecordingHeader } from './RecordingHeader';
 
 interface UnsentRecordingCardProps {
@@ -39,7 +41,7 @@ export function UnsentRecordingCard({ recording, isAwaited }: UnsentRecordingCar
   }
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <RecordingHeader startedAt={startedAt} durationSec={durationSec} tint="warning" />
       {status === 'recovered' ? (
         <Notice
@@ -87,3 +89,5 @@ export function UnsentRecordingCard({ recording, isAwaited }: UnsentRecordingCar
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

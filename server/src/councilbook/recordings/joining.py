@@ -34,20 +34,22 @@ class _Writer(Protocol):
 
 
 class _CopyingWriter:
-    """Copies ADTS packets, which loses no quality and is many times faster than encoding."""
+    """Copies AAC packets, which loses no quality and is many times faster than encoding."""
 
     def __init__(self, output: OutputContainer) -> None:
         self._output = output
-        self._parameters: tuple[int, str, str | None] | None = None
+        self._parameters: tuple[object, ...] | None = None
         self._sample_count = 0
 
     def write_audio(
         self, container: InputContainer, packet: "av.Packet[av.AudioStream]", frames: list[av.AudioFrame]
     ) -> None:
-        if container.format.name != "aac" or len(frames) != 1:
-            raise _FormatChangedError
         frame, source_stream = frames[0], container.streams.audio[0]
-        parameters = (frame.sample_rate, frame.layout.name, source_stream.profile)
+        codec = source_stream.codec_context
+        if codec.name != "aac" or len(frames) != 1:
+            raise _FormatChangedError
+        # ADTS has a header in each packet and no extradata, so it never matches AAC from an MP4.
+        parameters = (frame.sample_rate, frame.layout.name, codec.profile, codec.extradata)
         if self._parameters is None:
             self._parameters = parameters
             self._output.add_stream_from_template(source_stream)

@@ -3,6 +3,7 @@
 Each step commits its result, and a later attempt skips the steps whose result exists.
 """
 
+import shutil
 import tempfile
 import time
 from collections.abc import Iterator
@@ -70,7 +71,7 @@ def _run_steps(context: JobContext) -> None:
         recording.state = RecordingState.DRAFTING if is_transcribed else RecordingState.TRANSCRIBING
         recording.error = None
     if not is_transcribed:
-        with tempfile.TemporaryDirectory(prefix="councilbook-") as directory:
+        with _create_work_directory(recording) as directory:
             audio_path = Path(directory) / AUDIO_FILE_NAME
             if recording.storage_key is None:
                 _create_playable_audio(context, audio_path)
@@ -79,6 +80,14 @@ def _run_steps(context: JobContext) -> None:
                     file.writelines(context.runtime.services.object_store.read_object(recording.storage_key))
             _create_transcript(context, audio_path)
     _create_draft(context)
+
+
+def _create_work_directory(recording: Recording) -> tempfile.TemporaryDirectory[str]:
+    """Also removes the audio that a killed attempt left on this machine."""
+    prefix = f"councilbook-{recording.id}-"
+    for stale_directory in Path(tempfile.gettempdir()).glob(f"{prefix}*"):
+        shutil.rmtree(stale_directory, ignore_errors=True)
+    return tempfile.TemporaryDirectory(prefix=prefix)
 
 
 def _create_playable_audio(context: JobContext, audio_path: Path) -> None:

@@ -114,6 +114,9 @@ def discard_recording(session: Session, recording_id: UUID) -> Recording:
 
 def delete_recording(session: Session, actor: Actor, recording_id: UUID, *, keep_transcript: bool) -> None:
     meeting, recording = _lock_unapproved_recording(session, recording_id)
+    if meeting.status == MeetingStatus.LIVE and recording.capture_state != CaptureState.STOPPED:
+        # Deleting it would remove the viewers' notice while the microphone is still on.
+        raise ConflictError(f"Recording {recording_id} has not stopped", code="recording_in_progress")
     deletes_transcript = not (keep_transcript and recording.has_speech)
     if recording.deleted_at or (recording.audio_deleted_at and not deletes_transcript):
         return
