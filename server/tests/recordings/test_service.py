@@ -8,9 +8,9 @@ from councilbook.minutes.models import DraftEntry
 from councilbook.organizations.models import AuditEvent
 from councilbook.recordings.models import TranscriptSegment
 from dev.factories import insert_recording
-from tests.support.query_count import count_queries
 from tests.support.api_user import get_error
 from tests.support.audio import measure_duration_sec
+from tests.support.query_count import count_queries
 
 
 @pytest.fixture
@@ -191,6 +191,6 @@ def test_query_count_does_not_grow_with_the_recordings(runtime, session, bishop,
     query_counts = []
     for _ in range(2):
         insert_recording(session, meeting, bishop.member)
-        query_counts.append(count_queries(runtime, lambda: list_recordings(bishop, meeting)))
+        query_counts.append(count_queries(runtime, lambda: bishop.get(f"/meetings/{meeting.id}/recordings")))
 
     assert query_counts[0] == query_counts[1]
