@@ -65,7 +65,9 @@ test('a meeting without a recording reaches Review with its minutes drafted', as
 
   const page = await openApp(ward.people.bishop, `/meetings/${meetingId}`);
 
-  await expect(page.getByText('The meeting covered Ward dinner. Decided: Serve chili.')).toBeVisible();
+  await expect(
+    page.getByText('The meeting covered Ward dinner. One decision was made: “Serve chili”.'),
+  ).toBeVisible();
   await expect(getEntryCard(page, 'Discussion topic: The hall is free on Friday.')).toBeVisible();
 });
 

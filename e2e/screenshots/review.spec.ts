@@ -4,6 +4,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
 import { createMeetingInReview, findSampleMeeting, getEntryCard } from '../support/minutes';
+import { startLiveMeeting } from '../support/recording';
 import { captureLoadStates, captureScreen } from '../support/screenshots';
 
 async function captureFrom(anchor: Locator, name: string) {
@@ -35,6 +36,19 @@ test('review', async ({ openApp, sampleWard }) => {
   await captureFrom(getHeading(page, 'Suggested action items'), 'review-reviewed');
   await captureFrom(getHeading(page, 'Transcript'), 'review-transcript');
   await captureLoadStates(page, 'review', { hasNoAccessState: true });
+});
+
+test('review with audio and an unfinished recording', async ({ openApp, ward }) => {
+  const meeting = await startLiveMeeting(ward);
+  await meeting.uploadSpeech();
+  await meeting.createRecording();
+  await meeting.end();
+  const page = await openApp(ward.people.bishop, `/meetings/${meeting.id}/review`);
+  await expect(page.getByText('Read the full transcript')).toBeVisible();
+  await captureScreen(page, 'review-waiting');
+  await captureFrom(getHeading(page, 'Decisions'), 'review-audio');
+  await page.getByRole('button', { name: 'Read the full transcript' }).click();
+  await captureScreen(page, 'transcript-audio');
 });
 
 test('review as a member', async ({ openApp, sampleWard }) => {

@@ -144,6 +144,7 @@ def _add_transcript(
         ward.members["admin"],
         duration_sec=60 * sum(item.actual_minutes for item in sample.items),
         uploaded_at=meeting.ended_at,
+        audio_deleted_at=meeting.ended_at,
         has_speech=True,
     )
     segments: list[Segment] = []

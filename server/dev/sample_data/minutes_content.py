@@ -69,7 +69,7 @@ MEETING_IN_REVIEW = SampleMeeting(
             turns=(
                 ("councilMember", "Six households on the east side cannot clear their own driveways."),
                 ("admin", "The elders quorum has two snow blowers that nobody is using."),
-                ("bishop", "We decided to pair each of those households with a neighboring family."),
+                ("bishop", "Then we agreed that a neighbor will clear each of those driveways."),
                 ("bishop", "Maria, can you call the six households by next Wednesday?"),
                 ("president", "Sure, I will."),
             ),
@@ -83,7 +83,7 @@ MEETING_IN_REVIEW = SampleMeeting(
                 ("admin", "The temple has room for thirty people on the last Saturday of the month."),
                 ("president", "Several young parents would come if we arranged child care."),
                 ("admin", "I'll send the temple sign-up sheet to the ward tomorrow."),
-                ("bishop", "Let's table the child care plan until next month."),
+                ("bishop", "We can talk about babysitting at our next meeting."),
                 ("bishop", "Thank you, all. That is everything for today."),
             ),
         ),

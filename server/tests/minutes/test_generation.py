@@ -97,7 +97,7 @@ class TestRecordings:
         second_recording = insert_recording(session, meeting, ward.members["bishop"])
         store(SUMMARY, replace(DECISION, text="Start at six"), recording=second_recording)
 
-        assert list_texts(EntryKind.SUMMARY) == ["Decided: Serve chili; Start at six."]
+        assert list_texts(EntryKind.SUMMARY) == ["Two decisions were made: “Serve chili” and “Start at six”."]
 
     def test_recording_without_speech_invents_nothing(self, session, meeting, store):
         store()
@@ -152,7 +152,9 @@ class TestNotes:
         draft_entries_from_notes(session, meeting)
 
         assert list_texts(EntryKind.TOPIC) == ["Ward dinner: The hall is free."]
-        assert list_texts(EntryKind.SUMMARY) == ["The meeting covered Ward dinner.\nDecided: Serve chili."]
+        assert list_texts(EntryKind.SUMMARY) == [
+            "The meeting covered Ward dinner. One decision was made: “Serve chili”."
+        ]
 
     def test_off_record_item_stays_out(self, session, meeting):
         insert_agenda_item(session, meeting, notes="A private matter", off_record=True, done=True)
@@ -199,7 +201,14 @@ class TestSummary:
 
         bishop.patch(f"/draft-entries/{list_stored(EntryKind.DECISION)[0].id}", json={"review": "rejected"})
 
-        assert list_texts(EntryKind.SUMMARY) == ["1 assignment was made."]
+        assert list_texts(EntryKind.SUMMARY) == ["One assignment was given."]
+
+    def test_only_the_first_decisions_are_quoted(self, store, list_texts):
+        store(*(replace(DECISION, text=f"Plan {index}", start_sec=index) for index in range(12)))
+
+        assert list_texts(EntryKind.SUMMARY) == [
+            "12 decisions were made, including “Plan 0”, “Plan 1”, and “Plan 2”."
+        ]
 
     def test_rewritten_summary_stops_following(self, summary, list_stored, list_texts, bishop):
         bishop.patch(f"/draft-entries/{summary.id}", json={"text": "A short meeting."})
@@ -213,4 +222,6 @@ class TestSummary:
 
         store(replace(DECISION, text="Start at six", start_sec=40, end_sec=45))
 
-        assert list_texts(EntryKind.SUMMARY) == ["Decided: Serve chili.\n1 assignment was made."]
+        assert list_texts(EntryKind.SUMMARY) == [
+            "One decision was made: “Serve chili”. One assignment was given."
+        ]

@@ -31,7 +31,7 @@ export function EntryCard({ entry, itemTitle, source, actions }: EntryCardProps)
   const isPending = entry.review === 'pending';
   const isRejected = entry.review === 'rejected';
   const text = removeTitlePrefix(entry.text, itemTitle) || t('review.emptyMark');
-  const context = [itemTitle, markerName && t('review.markedBy', { name: markerName })]
+  const context = [text !== itemTitle && itemTitle, markerName && t('review.markedBy', { name: markerName })]
     .filter(Boolean)
     .join(' · ');
   const status = <Pill label={t(`review.status.${entry.review}`)} {...STATUS_STYLES[entry.review]} />;
@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
   words: { gap: 2 },
   rejected: { textDecorationLine: 'line-through' },
   // The margins keep the 44-point target from making the card taller.
-  assignment: { justifyContent: 'center', marginVertical: -spacing.sm },
+  assignment: { justifyContent: 'center', marginVertical: -spacing.sm, paddingVertical: spacing.sm },
   controls: {
     flexDirection: 'row',
     flexWrap: 'wrap',

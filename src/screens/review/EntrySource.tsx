@@ -46,7 +46,7 @@ export function EntrySource({
         onPress={() => navigation.navigate('Transcript', { meetingId, recordingId, startSec })}
         style={styles.quote}
       >
-        <Text variant="caption" color="textSecondary" numberOfLines={3}>
+        <Text variant="caption" color="textSecondary" numberOfLines={4}>
           {t('review.source.quote', { text })}
         </Text>
         {player.error ? (

@@ -1,6 +1,8 @@
 """A meeting's one generated summary, which follows its other entries until a person rewrites it."""
 
+from collections import Counter
 from collections.abc import Sequence
+from uuid import UUID
 
 from sqlalchemy.orm import Session
 
@@ -8,20 +10,16 @@ from councilbook.agenda.models import AgendaItem
 from councilbook.agenda.queries import list_agenda_items
 from councilbook.drafting import AgendaTopic
 from councilbook.drafting.agenda import Section
-from councilbook.drafting.schemas import MAX_SUMMARY_LENGTH
-from councilbook.drafting.summary import (
-    MAX_DECISION_COUNT,
-    MAX_FUTURE_TOPIC_COUNT,
-    MAX_SUBJECT_COUNT,
-    describe_count,
-    list_texts,
-)
-from councilbook.drafting.wording import join_list, truncate_text
+from councilbook.drafting.wording import capitalize_first, join_list, truncate_text
 from councilbook.meetings.models import Meeting
 from councilbook.minutes.models import DraftEntry, EntryKind, EntryReview
 from councilbook.minutes.queries import list_entries
 
 EMPTY_SUMMARY = "No decisions or assignments were noted."
+MAX_SUBJECT_COUNT = 10
+MAX_QUOTED_DECISION_COUNT = 3
+MAX_QUOTE_LENGTH = 140
+COUNT_WORDS = ("one", "two", "three", "four", "five", "six", "seven", "eight", "nine")
 
 
 def draft_summary(session: Session, meeting: Meeting) -> None:
@@ -60,24 +58,42 @@ def _list_subjects(items: Sequence[AgendaItem], entries: Sequence[DraftEntry]) -
         for item in items
         if not item.off_record and (item.done or item.started_at or item.id in item_ids)
     ]
-    topic_titles = [entry.text.partition(":")[0] for entry in entries if entry.kind == EntryKind.TOPIC]
+    topic_titles = [
+        truncate_text(entry.text.partition(":")[0], MAX_QUOTE_LENGTH)
+        for entry in entries
+        if entry.kind == EntryKind.TOPIC
+    ]
     return list(dict.fromkeys([title for title in titles if title] or topic_titles))
+
+
+def _describe_count(count: int, noun: str) -> str:
+    """Returns the start of a passive clause, such as "two decisions were". `count` is positive."""
+    number = COUNT_WORDS[count - 1] if count <= len(COUNT_WORDS) else str(count)
+    return f"{number} {noun} was" if count == 1 else f"{number} {noun}s were"
+
+
+def _describe_decisions(items: Sequence[AgendaItem], decisions: Sequence[DraftEntry]) -> str:
+    """Quotes the wording, because it may be a clause, an imperative or a fragment."""
+    prefix_by_item_id: dict[UUID | None, str] = {item.id: f"{item.title}: " for item in items}
+    texts = [
+        entry.text.removeprefix(prefix_by_item_id.get(entry.agenda_item_id, "")).rstrip(".")
+        for entry in decisions[:MAX_QUOTED_DECISION_COUNT]
+    ]
+    quotes = join_list([f"“{truncate_text(text, MAX_QUOTE_LENGTH)}”" for text in texts])
+    separator = ":" if len(texts) == len(decisions) else ", including"
+    return f"{_describe_count(len(decisions), 'decision')} made{separator} {quotes}"
 
 
 def _compose_summary(items: Sequence[AgendaItem], all_entries: Sequence[DraftEntry]) -> str:
     entries = [entry for entry in all_entries if entry.text and entry.review != EntryReview.REJECTED]
-
-    def list_kind_texts(kind: EntryKind) -> list[str]:
-        return [entry.text for entry in entries if entry.kind == kind]
-
-    parts = []
+    count_by_kind = Counter(entry.kind for entry in entries)
+    sentences = []
     if subjects := _list_subjects(items, entries):
-        parts.append(f"The meeting covered {join_list(subjects[:MAX_SUBJECT_COUNT])}.")
-    if decisions := list_kind_texts(EntryKind.DECISION):
-        parts.append(list_texts("Decided", decisions, MAX_DECISION_COUNT))
-    if assignment_count := len(list_kind_texts(EntryKind.ACTION_ITEM)):
-        verb = "was" if assignment_count == 1 else "were"
-        parts.append(f"{describe_count(assignment_count, 'assignment')} {verb} made.")
-    if future_topics := list_kind_texts(EntryKind.FUTURE_TOPIC):
-        parts.append(list_texts("Left for later", future_topics, MAX_FUTURE_TOPIC_COUNT))
-    return truncate_text("\n".join(parts), MAX_SUMMARY_LENGTH)
+        sentences.append(f"The meeting covered {join_list(subjects[:MAX_SUBJECT_COUNT])}")
+    if decisions := [entry for entry in entries if entry.kind == EntryKind.DECISION]:
+        sentences.append(_describe_decisions(items, decisions))
+    if assignment_count := count_by_kind[EntryKind.ACTION_ITEM]:
+        sentences.append(f"{_describe_count(assignment_count, 'assignment')} given")
+    if future_topic_count := count_by_kind[EntryKind.FUTURE_TOPIC]:
+        sentences.append(f"{_describe_count(future_topic_count, 'topic')} left for a later meeting")
+    return " ".join(f"{capitalize_first(sentence)}." for sentence in sentences)
