@@ -12,7 +12,10 @@ test('search', async ({ sampleWard, openApp }) => {
   await searchBox.fill('donat');
   await expect(page.getByRole('group', { name: 'Decisions' })).toBeVisible();
   await captureScreen(page, 'search-results');
-  await page.getByRole('group', { name: 'Transcripts' }).scrollIntoViewIfNeeded();
+  await page
+    .getByText(/^At \d/)
+    .last()
+    .scrollIntoViewIfNeeded();
   await captureScreen(page, 'search-transcripts');
 
   await searchBox.fill('zebra');

@@ -71,3 +71,13 @@ test('a failed search says that it covers only the phone', async () => {
   await renderSearch(createErrorHandler(503, 'unavailable'));
   expect(await screen.findByText('Searching only what’s saved on your phone')).toBeOnTheScreen();
 });
+
+test('a slow search keeps the previous results and shows a spinner', async () => {
+  await renderSearch(({ query }) =>
+    query.q === 'boiler' ? buildTranscriptResults('The boiler failed.') : new Promise(() => {}),
+  );
+  await screen.findByText('The boiler failed.');
+  await typeQuery('boiler room');
+  expect(await screen.findByRole('progressbar', {}, { timeout: 10_000 })).toBeOnTheScreen();
+  expect(screen.getByText('The boiler failed.')).toBeOnTheScreen();
+});

@@ -1,7 +1,16 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, Notice, QueryPlaceholder, RowGroup, Screen, SearchField, Section } from '../../components';
+import {
+  ListRow,
+  Notice,
+  QueryPlaceholder,
+  RowGroup,
+  Screen,
+  SearchField,
+  Section,
+  Spinner,
+} from '../../components';
 import { getErrorMessage } from '../../lib/api/errors';
 import { useIsScreenFocused } from '../../lib/api/queryState';
 import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH, SEARCH_GROUPS, useSearch } from '../../lib/api/search';
@@ -10,6 +19,7 @@ import { SearchResultGroups } from './SearchResultGroups';
 import { KIND_STYLES } from './SearchResultRow';
 
 const TYPING_DELAY_MS = 200;
+const SPINNER_DELAY_MS = 2_000;
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
@@ -79,8 +89,27 @@ function ServerResults({ query }: { query: string }) {
       </>
     );
   }
-  if (!search.data) return <QueryPlaceholder query={search} />;
-  return <SearchResultGroups results={search.data} query={query} emptyMessage={t('search.noResultsHint')} />;
+  const results = search.data;
+  // Until the server answers, `results` are those of the previous query.
+  const isAnswered = search.updatedAt > 0;
+  if (!results || (!isAnswered && SEARCH_GROUPS.every(({ name }) => results[name].items.length === 0))) {
+    return <QueryPlaceholder query={search} />;
+  }
+  return (
+    <>
+      {!isAnswered && <DelayedSpinner />}
+      <SearchResultGroups results={results} query={query} emptyMessage={t('search.noResultsHint')} />
+    </>
+  );
+}
+
+function DelayedSpinner() {
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+  return isVisible && <Spinner />;
 }
 
 function CachedResults({ query }: { query: string }) {
