@@ -118,7 +118,7 @@ GRANT SELECT, INSERT ON audit_events TO councilbook_request;
 CREATE POLICY select_as_admin ON audit_events FOR SELECT
     USING (org_id = (SELECT get_org_id()) AND (SELECT is_admin()));
 CREATE POLICY insert_as_leader ON audit_events FOR INSERT
-    WITH CHECK (actor_id = (SELECT get_member_id()) AND (SELECT is_leader()));
+    WITH CHECK (org_id = (SELECT get_org_id()) AND actor_id = (SELECT get_member_id()) AND (SELECT is_leader()));
 
 GRANT SELECT, INSERT ON idempotency_keys TO councilbook_request;
 CREATE POLICY manage_own ON idempotency_keys USING (member_id = (SELECT get_member_id()));

@@ -15,6 +15,7 @@ from councilbook.organizations.invites import revoke_open_invites
 from councilbook.organizations.locking import lock_organization
 from councilbook.organizations.models import Invite, Member, MemberEmail, Organization, Role, SeriesMember
 from councilbook.recordings.retention import enqueue_organization_audio_deletion
+from councilbook.sacrament.anonymization import unassign_upcoming_parts
 
 ANONYMIZED_NAME = "Former member"
 
@@ -77,6 +78,7 @@ def _delete_personal_rows(session: Session, member: Member, email: str) -> None:
     session.execute(
         update(StandingItem).where(StandingItem.presenter_id == member.id).values(presenter_id=None)
     )
+    unassign_upcoming_parts(session, member)
     revoke_open_invites(session, or_(Invite.member_id == member.id, Invite.created_by == member.id))
 
 

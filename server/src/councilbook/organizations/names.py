@@ -10,8 +10,11 @@ def format_name(text: str) -> str:
     """Turns `LAST, FIRST MIDDLE` into `First Middle Last`. A name in mixed case keeps its case."""
     last_name, *other_parts = (_restore_case(part) for part in unicodedata.normalize("NFC", text).split(","))
     words = " ".join([*other_parts, last_name]).split()
-    suffixes = [SUFFIXES[key] for word in words if (key := _get_suffix_key(word))]
-    return " ".join([word for word in words if not _get_suffix_key(word)] + suffixes)
+    names = [word for word in words if not _get_suffix_key(word)]
+    # Ii and Iv are also names.
+    if len(names) < 2:
+        return " ".join(words)
+    return " ".join(names + [SUFFIXES[key] for word in words if (key := _get_suffix_key(word))])
 
 
 def build_name_key(name: str) -> tuple[str, ...]:

@@ -162,7 +162,7 @@ def _is_given_name(cell: str) -> bool:
 
 
 def _parse_name(text: str, row: TableRow) -> str:
-    if not build_name_key(text):
+    if not build_name_key(text) or GENDER.fullmatch(text):
         raise RowError(RosterProblemCause.MISSING_NAME, next(cell for cell in row.cells if cell))
     if NON_NAME_CHARACTER.search(text):
         raise RowError(RosterProblemCause.INVALID_NAME, text)
