@@ -1,26 +1,28 @@
+import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, ListRow, Notice, RowGroup, Section } from '../../components';
+import { ConfirmDialog, ListRow, Notice, RowGroup, Section, useSnackbar } from '../../components';
+import { getErrorMessage } from '../../lib/api/errors';
 import { useCurrentMember } from '../../lib/api/me';
-import { useMembers } from '../../lib/api/members';
+import type { Member } from '../../lib/api/members';
 import { useOfflineState } from '../../lib/offline/hooks';
 import { useLocalRecordings, useRecorder } from '../../lib/recording/hooks';
-import { useSignOut } from '../../lib/session/UserSessionContext';
+import { useSignOut, useUserSession } from '../../lib/session/UserSessionContext';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 
 export function AccountSection(): ReactElement {
   const { t } = useTranslation();
-  const members = useMembers();
-  const [dialog, setDialog] = useState<'signOut' | 'deletion' | null>(null);
-  const closeDialog = () => setDialog(null);
-
-  async function openDeletionDialog() {
-    // Whether the organization goes too depends on who has an account at this moment.
-    await members.refetch();
-    setDialog('deletion');
-  }
+  const { api } = useUserSession();
+  const { showMessage } = useSnackbar();
+  const [isSigningOut, setIsSigningOut] = useState(false);
+  // Whether the organization is deleted too depends on who has an account, so the cache is not used.
+  const memberCheck = useMutation({
+    networkMode: 'always',
+    mutationFn: () => api.call('GET /members', {}),
+    onError: (error) => showMessage(getErrorMessage(error)),
+  });
 
   return (
     <Section title={t('settings.sections.account')}>
@@ -30,18 +32,19 @@ export function AccountSection(): ReactElement {
           tint="neutral"
           title={t('settings.signOut.label')}
           hasChevron={false}
-          onPress={() => setDialog('signOut')}
+          onPress={() => setIsSigningOut(true)}
         />
         <ListRow
           icon="trash-outline"
           isDestructive
           title={t('settings.deletion.label')}
           hasChevron={false}
-          onPress={openDeletionDialog}
+          isDisabled={memberCheck.isPending}
+          onPress={() => memberCheck.mutate()}
         />
       </RowGroup>
-      {dialog === 'signOut' && <SignOutDialog onClose={closeDialog} />}
-      {dialog === 'deletion' && <MemberDeletionDialog onClose={closeDialog} />}
+      {isSigningOut && <SignOutDialog onClose={() => setIsSigningOut(false)} />}
+      {memberCheck.data && <MemberDeletionDialog members={memberCheck.data} onClose={memberCheck.reset} />}
     </Section>
   );
 }
@@ -74,13 +77,17 @@ function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
   );
 }
 
-function MemberDeletionDialog({ onClose }: { onClose: () => void }): ReactElement {
+function MemberDeletionDialog({
+  members,
+  onClose,
+}: {
+  members: Member[];
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { member, organization, isAdmin } = useCurrentMember();
-  const otherUsers = (useMembers().data ?? []).filter(
-    ({ id, active, hasAccount }) => id !== member.id && active && hasAccount,
-  );
+  const otherUsers = members.filter(({ id, active, hasAccount }) => id !== member.id && active && hasAccount);
 
   function openMembers() {
     onClose();
