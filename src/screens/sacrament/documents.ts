@@ -38,6 +38,7 @@ const CONDUCTING_STYLES = `
   header { margin-bottom: 6pt; padding-bottom: 6pt; }
   td { padding-top: 3.5pt; padding-bottom: 3.5pt; }
   td p { margin: 0; }
+  td .prompt + p { margin-top: 6pt; }
   td.label { width: 22%; color: ${colors.textSecondary}; }
   td.time { width: 8%; color: ${colors.textSecondary}; text-align: right; white-space: nowrap; padding-right: 0; }
   tr.business { break-inside: auto; }
