@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import { useCurrentMember } from '../../lib/api/me';
 import { type Member, useMembers } from '../../lib/api/members';
+import { useSeriesList } from '../../lib/api/series';
 import { matchesQuery } from '../../lib/textFilter';
 import type { ScreenProps } from '../../navigation/types';
 import { AddMemberSheet } from './AddMemberSheet';
@@ -25,6 +26,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
   const { t } = useTranslation();
   const { isAdmin, isLeader } = useCurrentMember();
   const query = useMembers();
+  const seriesList = useSeriesList().data;
   const [searchText, setSearchText] = useState('');
   const [overlay, setOverlay] = useState<'menu' | 'invite' | 'addition' | null>(null);
   const closeOverlay = () => setOverlay(null);
@@ -47,12 +49,18 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
     { title: t('settings.members.deactivated'), items: matches.filter((m) => isAdmin && !m.active) },
   ];
 
+  function describeMember({ id, active, hasAccount, email }: Member) {
+    if (!active || !hasAccount) return email;
+    const names = seriesList?.filter(({ memberIds }) => memberIds.includes(id)).map(({ name }) => name);
+    return names && (names.join(', ') || t('settings.members.inNoSeries'));
+  }
+
   function renderMember(member: Member) {
     return (
       <ListRow
         leading={<Avatar name={member.displayName} />}
         title={member.displayName}
-        subtitle={isAdmin && member.email}
+        subtitle={isAdmin && describeMember(member)}
         trailing={
           member.active && member.hasAccount && member.role !== 'member' && <RolePill role={member.role} />
         }
