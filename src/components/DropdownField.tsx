@@ -4,6 +4,7 @@ import { AccessibilityInfo, Platform, useWindowDimensions, View } from 'react-na
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { matchesQuery, normalizeText } from '../lib/textFilter';
 import { createStyles, radius, sizes, spacing, useTheme } from '../theme';
 import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
@@ -35,14 +36,6 @@ interface DropdownFieldProps<Value extends string> extends Omit<
   isSearchable?: boolean;
 }
 
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .trim()
-    .toLowerCase();
-}
-
 /** A field that opens a searchable menu of options. */
 export function DropdownField<Value extends string>({
   options,
@@ -62,7 +55,7 @@ export function DropdownField<Value extends string>({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const normalizedQuery = normalizeText(query);
-  const matches = options.filter((option) => normalizeText(option.label).includes(normalizedQuery));
+  const matches = options.filter((option) => matchesQuery(option.label, query));
   const isNewName =
     normalizedQuery !== '' && !matches.some((option) => normalizeText(option.label) === normalizedQuery);
   const menuWidth = Math.min(width, sizes.contentMaxWidth) - 2 * spacing.lg;

@@ -1,7 +1,8 @@
-function normalizeText(text: string): string {
+export function normalizeText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’]/g, '')
+    .trim()
     .toLowerCase();
 }
 

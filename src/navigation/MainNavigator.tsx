@@ -10,7 +10,7 @@ import { useOverdueCount } from '../lib/api/actionItems';
 import { useServices } from '../lib/services/ServicesContext';
 import { RecordingBar } from '../screens/recorder/RecordingBar';
 import { SyncStatus } from '../screens/sync/SyncStatus';
-import { createStyles, fonts, useTheme } from '../theme';
+import { createStyles, fonts, spacing, useTheme } from '../theme';
 import { AppStack } from './AppStack';
 import { createLinking } from './linking';
 import { ALL_ROUTES, TABS } from './tabs';
@@ -92,7 +92,13 @@ export function MainNavigator(): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   // The navigation theme's weight would make Android fall back to the system font.
-  label: { fontFamily: fonts.bold, fontWeight: 'normal', fontSize: 12, lineHeight: 16 },
+  label: {
+    fontFamily: fonts.bold,
+    fontWeight: 'normal',
+    fontSize: 12,
+    lineHeight: 16,
+    marginHorizontal: -spacing.xs,
+  },
   badge: {
     backgroundColor: colors.danger,
     color: colors.onDanger,
