@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -64,6 +65,11 @@ export function ActionListScreen({ navigation }: ScreenProps<'ActionList'>): Rea
   const list = useActionItems({ scope, status });
   const counts = useFilterCounts(scope);
   const items = list.data ?? [];
+  const listRef = useRef<FlashListRef<ListEntry>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [scope, status]);
 
   function renderEntry({ item: entry, index }: { item: ListEntry; index: number }) {
     if (entry.type === 'header') {
@@ -95,6 +101,7 @@ export function ActionListScreen({ navigation }: ScreenProps<'ActionList'>): Rea
 
   return (
     <ListScreen
+      listRef={listRef}
       toolbar={
         <>
           <SegmentedControl
