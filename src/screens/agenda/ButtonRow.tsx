@@ -1,9 +1,16 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing, useIsLargeText } from '../../theme';
 
-/** Buttons of equal width side by side, stacked when the text is large. */
+const MIN_REGULAR_WIDTH = 360;
+
+/** Returns the size at which two buttons fit side by side. */
+export function useRowButtonSize(): 'compact' | 'regular' {
+  return useWindowDimensions().width < MIN_REGULAR_WIDTH ? 'compact' : 'regular';
+}
+
+/** Buttons side by side, stacked when the text is large. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   const isLargeText = useIsLargeText();
   return (
@@ -19,5 +26,5 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { flexGrow: 1, flexBasis: 160 },
+  cell: { flexGrow: 1 },
 });

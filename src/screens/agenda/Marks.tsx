@@ -9,7 +9,7 @@ import type { Meeting } from '../../lib/api/meetings';
 import { useGetMemberName } from '../../lib/api/members';
 import { useServices } from '../../lib/services/ServicesContext';
 import { useUserSession } from '../../lib/session/UserSessionContext';
-import { ButtonRow } from './ButtonRow';
+import { ButtonRow, useRowButtonSize } from './ButtonRow';
 import { getCurrentItem } from './timing';
 
 const MARK_STYLES = {
@@ -30,6 +30,7 @@ export function MarkButtons({ agenda }: { agenda: Agenda }): ReactElement {
   const { t } = useTranslation();
   const { api } = useUserSession();
   const { haptics } = useServices();
+  const size = useRowButtonSize();
   const { showUndo } = useSnackbar();
   const { createEntry, deleteEntry } = useDraftEntryMutations();
 
@@ -50,6 +51,7 @@ export function MarkButtons({ agenda }: { agenda: Agenda }): ReactElement {
     <ButtonRow>
       {(['decision', 'actionItem'] as const).map((kind) => (
         <Button
+          size={size}
           key={kind}
           label={t(`agenda.marks.${kind}`)}
           icon={MARK_STYLES[kind].icon}

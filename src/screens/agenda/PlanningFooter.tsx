@@ -6,7 +6,7 @@ import { type Agenda, useLiveActions } from '../../lib/api/agenda';
 import { useCurrentMember } from '../../lib/api/me';
 import { useMeetingActions } from '../../lib/api/meetings';
 import { DATE_FORMAT, formatInstant, getToday, toZonedTime } from '../../lib/dates';
-import { ButtonRow } from './ButtonRow';
+import { ButtonRow, useRowButtonSize } from './ButtonRow';
 
 interface PlanningFooterProps {
   agenda: Agenda;
@@ -17,6 +17,7 @@ interface PlanningFooterProps {
 export function PlanningFooter({ agenda, onAddItem }: PlanningFooterProps): ReactElement {
   const { t } = useTranslation();
   const { isLeader, timeZone } = useCurrentMember();
+  const size = useRowButtonSize();
   const { scheduleMeeting } = useMeetingActions();
   const { startMeeting } = useLiveActions(agenda);
   const [isConfirmingStart, setIsConfirmingStart] = useState(false);
@@ -33,6 +34,7 @@ export function PlanningFooter({ agenda, onAddItem }: PlanningFooterProps): Reac
       <ButtonRow>
         {onAddItem && (
           <Button
+            size={size}
             label={t('agenda.addItem')}
             icon="add"
             variant={isLeader ? 'secondary' : 'primary'}
@@ -40,10 +42,10 @@ export function PlanningFooter({ agenda, onAddItem }: PlanningFooterProps): Reac
           />
         )}
         {isLeader && meeting.status === 'draft' && (
-          <Button label={t('agenda.schedule')} onPress={() => scheduleMeeting(meeting)} />
+          <Button size={size} label={t('agenda.schedule')} onPress={() => scheduleMeeting(meeting)} />
         )}
         {isLeader && meeting.status === 'scheduled' && (
-          <Button label={t('agenda.start')} icon="play" onPress={requestStart} />
+          <Button size={size} label={t('agenda.start')} icon="play" onPress={requestStart} />
         )}
       </ButtonRow>
       {isConfirmingStart && (

@@ -47,7 +47,9 @@ export function SummaryCard({ agenda }: { agenda: Agenda }): ReactElement {
           </Text>
         </View>
         {isPlanned(meeting) && (
-          <IconButton icon="calendar-outline" label={t('agenda.calendar.add')} onPress={addToCalendar} />
+          <View style={styles.calendarButton}>
+            <IconButton icon="calendar-outline" label={t('agenda.calendar.add')} onPress={addToCalendar} />
+          </View>
         )}
       </View>
       {items.length > 0 && (
@@ -68,6 +70,7 @@ export function SummaryCard({ agenda }: { agenda: Agenda }): ReactElement {
 const useStyles = createStyles(({ colors }) => ({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, gap: 2 },
+  calendarButton: { marginHorizontal: -spacing.sm },
   totals: {
     flexDirection: 'row',
     flexWrap: 'wrap',

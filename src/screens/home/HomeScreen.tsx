@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import {
   FloatingButton,
+  ListRow,
   QueryPlaceholder,
   RowGroup,
   Screen,
@@ -12,6 +13,7 @@ import {
   StaleNotice,
   Text,
 } from '../../components';
+import { useOverdueCount } from '../../lib/api/actionItems';
 import { useCurrentMember } from '../../lib/api/me';
 import { type MeetingSummary, useMeetingList } from '../../lib/api/meetings';
 import { useMembers } from '../../lib/api/members';
@@ -48,6 +50,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const query = useMeetingList('upcoming');
   const unapprovedMeetings = useMeetingList('unapproved', { isEnabled: isLeader }).data ?? [];
   const meetings = sortNextMeetings(query.data ?? []);
+  const overdueCount = useOverdueCount();
   // Cached here for planning and running meetings offline.
   useMembers();
   useSchedules({ isEnabled: isLeader });
@@ -71,6 +74,16 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         </Text>
         <Text variant="secondary">{now.format(DISPLAY_FORMATS.weekdayDate)}</Text>
       </View>
+      {overdueCount > 0 && meetings[0]?.status !== 'live' && (
+        <RowGroup>
+          <ListRow
+            icon="alarm-outline"
+            tint="danger"
+            title={t('home.overdue', { count: overdueCount })}
+            onPress={() => navigation.navigate('ActionList')}
+          />
+        </RowGroup>
+      )}
       {query.data ? (
         <UpcomingSection meetings={meetings} today={now.format(DATE_FORMAT)} />
       ) : (
