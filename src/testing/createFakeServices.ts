@@ -107,8 +107,8 @@ export function createFakeServices() {
     calendar: { addEvent: jest.fn(async (_event: CalendarEvent) => true) },
     notifications: createFakeNotifications(),
     deviceLock: {
-      isAvailable: jest.fn(async () => true),
-      authenticate: jest.fn(async (_promptMessage: string) => true),
+      isAvailable: jest.fn(async (): Promise<boolean> => true),
+      authenticate: jest.fn(async (_promptMessage: string): Promise<boolean> => true),
       setAppSwitcherHidden: jest.fn(async (_isHidden: boolean) => {}),
     },
     crashReporter: { start: jest.fn(), reportError: jest.fn((_error: unknown) => {}) },
