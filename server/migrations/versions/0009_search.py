@@ -128,19 +128,25 @@ RETURN (SELECT string_agg(quote_literal(word) || suffix, operator)::tsquery FROM
 -- from the nearest. The access conditions repeat the SELECT policies of meetings and action_items.
 -- With `segment_query`, the vectors are read in sorted order, and only until `row_limit` of them match.
 CREATE FUNCTION find_search_documents(
-    target_kind text, series_ids uuid[], document_query tsquery, segment_query tsquery, row_limit integer
+    target_kind text, series_ids uuid[], document_query tsquery, segment_query tsquery, row_limit integer,
+    is_latest_only boolean
 ) RETURNS SETOF search_documents LANGUAGE plpgsql STABLE AS $$
 BEGIN
     RETURN QUERY
     SELECT * FROM (
-        SELECT * FROM search_documents
-        WHERE org_id = (SELECT get_org_id()) AND kind = target_kind AND vector @@ document_query AND (
-            series_id = ANY (series_ids)
-            OR kind = 'actionItem' AND ((SELECT is_admin()) OR source_id IN (
-                SELECT id FROM action_items
-                WHERE (SELECT get_member_id()) IN (assignee_id, assigned_by, reassigned_by)
-            ))
-        )
+        SELECT * FROM (
+            SELECT * FROM (
+                SELECT * FROM search_documents WHERE org_id = (SELECT get_org_id()) AND kind = target_kind
+                ORDER BY occurred_at DESC, source_id, first_segment_index LIMIT 60
+            ) AS latest WHERE is_latest_only AND vector @@ document_query
+            UNION ALL
+            SELECT * FROM search_documents
+            WHERE NOT is_latest_only AND org_id = (SELECT get_org_id()) AND kind = target_kind
+                AND vector @@ document_query
+        ) AS documents
+        WHERE series_id = ANY (series_ids) OR kind = 'actionItem' AND ((SELECT is_admin()) OR source_id IN (
+            SELECT id FROM action_items WHERE (SELECT get_member_id()) IN (assignee_id, assigned_by, reassigned_by)
+        ))
         ORDER BY CASE WHEN target_kind = 'meeting' THEN abs(date_part('epoch', occurred_at - now())) END,
             occurred_at DESC, source_id, first_segment_index
         LIMIT CASE WHEN segment_query IS NULL THEN row_limit END
@@ -176,7 +182,10 @@ DECLARE
     match_limit CONSTANT integer := row_offset + row_limit;
     target_kind text;
     segment_query tsquery;
+    document_query tsquery;
+    remaining_count integer;
     matches search_documents[];
+    new_matches search_documents[];
 BEGIN
     IF whole_query IS NULL THEN
         RETURN;
@@ -184,12 +193,23 @@ BEGIN
     FOREACH target_kind IN ARRAY kinds LOOP
         segment_query := CASE WHEN target_kind = 'transcript' AND cardinality(words) > 1
             THEN build_search_query(words, ':*', ' <0> ') END;
-        matches := ARRAY(SELECT find_search_documents(target_kind, series_ids, whole_query, segment_query, match_limit));
-        IF cardinality(matches) < match_limit THEN
-            matches := matches || ARRAY(SELECT find_search_documents(
-                target_kind, series_ids, prefix_only_query, segment_query, match_limit - cardinality(matches)
-            ));
-        END IF;
+        matches := '{}';
+        FOREACH document_query IN ARRAY ARRAY[whole_query, prefix_only_query] LOOP
+            remaining_count := match_limit - cardinality(matches);
+            EXIT WHEN remaining_count = 0;
+            -- A common word fills the page from the latest documents, without reading its many index entries.
+            -- Meetings have another order.
+            new_matches := ARRAY(
+                SELECT find_search_documents(target_kind, series_ids, document_query, segment_query, remaining_count, true)
+                WHERE target_kind <> 'meeting'
+            );
+            IF cardinality(new_matches) < remaining_count THEN
+                new_matches := ARRAY(SELECT find_search_documents(
+                    target_kind, series_ids, document_query, segment_query, remaining_count, false
+                ));
+            END IF;
+            matches := matches || new_matches;
+        END LOOP;
         RETURN QUERY
         SELECT target_kind, page.source_id, CASE WHEN target_kind = 'transcript'
             THEN page.first_segment_index + find_matching_position(page.vector, words) - 1 END
@@ -247,5 +267,10 @@ def upgrade() -> None:
         postgresql_with={"fastupdate": "off"},
     )
 
+    op.create_index(
+        "search_documents_latest_idx",
+        "search_documents",
+        ["org_id", "kind", sa.text("occurred_at DESC"), "source_id", "first_segment_index"],
+    )
     op.execute(INDEXING)
     op.execute(SEARCHING)

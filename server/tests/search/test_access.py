@@ -40,7 +40,7 @@ def test_ids_reach_only_active_members_of_the_series(runtime, session, ward, oth
     [
         "SELECT * FROM search_documents",
         "DELETE FROM search_documents",
-        "SELECT * FROM find_search_documents('meeting', get_visible_series_ids(), 'boiler', NULL, 5)",
+        "SELECT * FROM find_search_documents('meeting', get_visible_series_ids(), 'boiler', NULL, 5, false)",
     ],
 )
 def test_index_is_closed_even_to_an_admin(runtime, ward, statement):

@@ -221,3 +221,9 @@ def test_records_follow_a_meeting_into_another_series(session, ward, meeting, re
     session.flush()
     session.execute(delete(SeriesMember).where(SeriesMember.series_id == ward.series["council"].id))
     assert count_results(president, "boiler") == 2
+
+
+def test_match_older_than_the_latest_documents_is_found(session, bishop):
+    for title in ["Order chairs"] + ["Order tables"] * 70:
+        insert_action_item(session, bishop.member, bishop.member, title=title)
+    assert list_snippets(bishop, "actionItems", "chairs") == ["Order chairs"]

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import Index, desc
 from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -22,6 +22,14 @@ class SearchDocument(Base):
     __tablename__ = "search_documents"
     __table_args__ = (
         build_org_foreign_key("meeting_id", "meetings"),
+        Index(
+            "search_documents_latest_idx",
+            "org_id",
+            "kind",
+            desc("occurred_at"),
+            "source_id",
+            "first_segment_index",
+        ),
         Index(
             None, "org_id", "kind", "vector", postgresql_using="gin", postgresql_with={"fastupdate": "off"}
         ),
