@@ -68,7 +68,7 @@ END $$;
 CREATE TRIGGER index_for_search AFTER INSERT OR UPDATE OF title OR DELETE ON action_items
     FOR EACH ROW EXECUTE FUNCTION index_action_item();
 
--- A transcript is indexed in blocks of 50 segments. A word's positions are the numbers, from 1, of the
+-- A transcript is indexed in blocks of 25 segments. A word's positions are the numbers, from 1, of the
 -- block's segments that hold it, so `a <0> b` matches two words in one segment. A change only clears the
 -- block's vector, and a deferred trigger rebuilds it once at commit.
 CREATE FUNCTION invalidate_transcript_blocks() RETURNS trigger
@@ -77,7 +77,7 @@ BEGIN
     IF TG_OP = 'INSERT' THEN
         INSERT INTO search_documents (kind, source_id, first_segment_index, org_id, meeting_id, series_id, occurred_at)
         SELECT 'transcript', recording_id, first_segment_index, meetings.org_id, meeting_id, series_id, starts_at
-        FROM (SELECT DISTINCT recording_id, segment_index / 50 * 50 FROM changed_segments)
+        FROM (SELECT DISTINCT recording_id, segment_index / 25 * 25 FROM changed_segments)
             AS blocks (recording_id, first_segment_index)
         JOIN recordings ON recordings.id = recording_id
         JOIN meetings ON meetings.id = meeting_id
@@ -85,7 +85,7 @@ BEGIN
     END IF;
     UPDATE search_documents SET vector = NULL
     WHERE kind = 'transcript' AND vector IS NOT NULL AND (source_id, first_segment_index) IN (
-        SELECT recording_id, segment_index / 50 * 50 FROM changed_segments
+        SELECT recording_id, segment_index / 25 * 25 FROM changed_segments
     );
     RETURN NULL;
 END $$;
@@ -103,7 +103,7 @@ DECLARE
         SELECT string_agg(word || ':' || segment_index - NEW.first_segment_index + 1, ' ')::tsvector
         FROM transcript_segments, unnest(split_search_words(text)) AS word
         WHERE recording_id = NEW.source_id
-            AND segment_index BETWEEN NEW.first_segment_index AND NEW.first_segment_index + 49
+            AND segment_index BETWEEN NEW.first_segment_index AND NEW.first_segment_index + 24
     );
 BEGIN
     IF block_vector IS NULL THEN
