@@ -11,9 +11,9 @@ def get_time(elapsed_sec):
     return datetime(2027, 1, 10, 9, tzinfo=UTC) + timedelta(seconds=elapsed_sec)
 
 
-def build_item(title, start_sec, end_sec=None):
+def build_item(title, start_sec, end_sec=None, elapsed_sec=0):
     ended_at = None if end_sec is None else get_time(end_sec)
-    return AgendaItem(title=title, started_at=get_time(start_sec), ended_at=ended_at)
+    return AgendaItem(title=title, started_at=get_time(start_sec), ended_at=ended_at, elapsed_sec=elapsed_sec)
 
 
 def list_changes(*items):
@@ -52,6 +52,12 @@ def test_revisited_item_becomes_current_again():
     changes = list_changes(build_item("Dinner", 0, 700), build_item("Youth", 120, 150))
 
     assert changes == [(0, "Dinner"), (20, "Youth"), (50, "Dinner")]
+
+
+def test_going_back_and_then_forward_gives_each_item_both_visits():
+    changes = list_changes(build_item("Dinner", 100, 170, elapsed_sec=40), build_item("Youth", 120, 700))
+
+    assert changes == [(0, "Dinner"), (20, "Youth"), (50, "Dinner"), (70, "Youth")]
 
 
 def test_no_item_is_current_before_the_first_or_after_the_last():

@@ -21,6 +21,13 @@ class AgendaChange:
 
 
 @dataclass(frozen=True)
+class _Visit:
+    item: AgendaItem
+    started_at: datetime
+    ended_at: datetime | None
+
+
+@dataclass(frozen=True)
 class _Interval:
     started_at: datetime
     ended_at: datetime
@@ -53,26 +60,46 @@ class Timeline:
         return self.agenda_changes[index - 1].item if index else None
 
     def _list_agenda_changes(self, items: Sequence[AgendaItem]) -> list[AgendaChange]:
-        boundaries = sorted(
-            {instant for item in items for instant in (item.started_at, item.ended_at) if instant}
-        )
+        visits = _list_visits(items)
+        boundaries = _list_boundaries(visits)
         changes: list[AgendaChange] = []
         for interval in self._intervals:
             inner_boundaries = [at for at in boundaries if interval.started_at < at < interval.ended_at]
             for instant in [interval.started_at, *inner_boundaries]:
-                item = _find_current_item(items, instant)
+                visit = _find_current_visit(visits, instant)
+                item = visit.item if visit else None
                 if not changes or changes[-1].item is not item:
                     changes.append(AgendaChange(interval.get_position_sec(instant), item))
         return changes
 
 
-def _find_current_item(items: Sequence[AgendaItem], instant: datetime) -> AgendaItem | None:
+def _list_visits(items: Sequence[AgendaItem]) -> list[_Visit]:
+    """An item stores only its first start and last end, so a revisit that they hide is estimated."""
+    visits = [_Visit(item, item.started_at, item.ended_at) for item in items if item.started_at]
+    return visits + [revisit for visit in visits if (revisit := _estimate_revisit(visit, visits))]
+
+
+def _estimate_revisit(visit: _Visit, visits: Sequence[_Visit]) -> _Visit | None:
+    """Detects the order A, B, A, B, where A ends within B's times. A's `elapsed_sec` gives the start."""
+    ended_at = visit.ended_at
+    later_visits = [other for other in visits if ended_at and visit.started_at < other.started_at < ended_at]
+    if ended_at is None or _find_current_visit(later_visits, ended_at) is None:
+        return None
+    first_duration = min(other.started_at for other in later_visits) - visit.started_at
+    started_at = ended_at - (timedelta(seconds=visit.item.elapsed_sec) - first_duration)
+    previous_boundary = max(at for at in _list_boundaries(visits) if at < ended_at)
+    return _Visit(visit.item, started_at, ended_at) if previous_boundary <= started_at < ended_at else None
+
+
+def _list_boundaries(visits: Sequence[_Visit]) -> list[datetime]:
+    return sorted({instant for visit in visits for instant in (visit.started_at, visit.ended_at) if instant})
+
+
+def _find_current_visit(visits: Sequence[_Visit], instant: datetime) -> _Visit | None:
     """A revisited item's times enclose those of later items, so the latest start wins."""
-    open_items = {
-        item.started_at: item
-        for item in items
-        if item.started_at
-        and item.started_at <= instant
-        and (item.ended_at is None or instant < item.ended_at)
-    }
-    return open_items[max(open_items)] if open_items else None
+    open_visits = [
+        visit
+        for visit in visits
+        if visit.started_at <= instant and (visit.ended_at is None or instant < visit.ended_at)
+    ]
+    return max(reversed(open_visits), key=lambda visit: visit.started_at, default=None)
