@@ -14,7 +14,10 @@ from councilbook.minutes.models import EntryKind, EntryReview
 from councilbook.minutes.queries import list_entries
 from councilbook.minutes.tasks import JOB_TYPES
 from councilbook.organizations.models import Member
+from councilbook.sacrament.models import PartKind
+from councilbook.sacrament.queries import list_part_rows
 from dev.factories import insert_agenda_item, insert_draft_entry, insert_recording, insert_row
+from tests.support.programmes import insert_sunday
 
 SUMMARY = DraftedEntry("summary", "One recording's summary", 0, 60)
 DECISION = DraftedEntry("decision", "Serve chili", 10, 15)
@@ -155,6 +158,18 @@ class TestNotes:
         assert list_texts(EntryKind.SUMMARY) == [
             "The meeting covered Ward dinner. One decision was made: “Serve chili”."
         ]
+
+    def test_sacrament_summary_names_only_the_talks(self, session, ward):
+        sunday = insert_sunday(session, ward)
+        rows = list_part_rows(session, [sunday.id])
+        for item, _ in rows:
+            item.done = True
+        item, part = next((item, part) for item, part in rows if part.kind == PartKind.SPEAKER)
+        item.presenter_id, part.topic = ward.members["bishop"].id, "Faith"
+
+        draft_entries_from_notes(session, sunday)
+
+        assert [entry.text for entry in list_entries(session, sunday.id)] == ["The meeting covered Faith."]
 
     def test_off_record_item_stays_out(self, session, meeting):
         insert_agenda_item(session, meeting, notes="A private matter", off_record=True, done=True)

@@ -7,13 +7,14 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from councilbook.agenda.models import AgendaItem
-from councilbook.agenda.queries import list_agenda_items
 from councilbook.drafting import AgendaTopic
 from councilbook.drafting.agenda import Section
 from councilbook.drafting.wording import capitalize_first, join_list, truncate_text
 from councilbook.meetings.models import Meeting
 from councilbook.minutes.models import DraftEntry, EntryKind, EntryReview
 from councilbook.minutes.queries import list_entries
+from councilbook.sacrament.models import PartKind, ProgrammePart
+from councilbook.sacrament.queries import PartRow, list_part_rows
 
 EMPTY_SUMMARY = "No decisions or assignments were noted."
 MAX_SUBJECT_COUNT = 10
@@ -25,7 +26,7 @@ COUNT_WORDS = ("one", "two", "three", "four", "five", "six", "seven", "eight", "
 def draft_summary(session: Session, meeting: Meeting) -> None:
     """Creates the summary, or rewrites it if nobody has reviewed it."""
     entries = list_entries(session, meeting.id)
-    text = _compose_summary(list_agenda_items(session, meeting.id), entries)
+    text = _compose_summary(session, meeting, entries)
     if text and not any(entry.kind == EntryKind.SUMMARY for entry in entries):
         session.add(
             DraftEntry(org_id=meeting.org_id, meeting_id=meeting.id, kind=EntryKind.SUMMARY, text=text)
@@ -39,7 +40,7 @@ def refresh_summary(session: Session, meeting: Meeting) -> None:
     """Applies a leader's review to the summary, so that a rejected decision cannot survive in it."""
     entries = list_entries(session, meeting.id)
     if summary := _find_generated_summary(entries):
-        summary.text = _compose_summary(list_agenda_items(session, meeting.id), entries) or EMPTY_SUMMARY
+        summary.text = _compose_summary(session, meeting, entries) or EMPTY_SUMMARY
         session.flush()
 
 
@@ -50,13 +51,21 @@ def _find_generated_summary(entries: Sequence[DraftEntry]) -> DraftEntry | None:
     return None
 
 
-def _list_subjects(items: Sequence[AgendaItem], entries: Sequence[DraftEntry]) -> list[str]:
+def _get_programme_subject(item: AgendaItem, part: ProgrammePart) -> str:
+    """Returns an empty string for a hymn, a prayer or a talk that has no speaker."""
+    is_talk = part.kind == PartKind.SPEAKER and item.presenter_id is not None
+    if is_talk or part.kind == PartKind.SPECIAL_PROGRAMME:
+        return part.topic
+    return item.title if part.kind == PartKind.TESTIMONIES else ""
+
+
+def _list_subjects(rows: Sequence[PartRow], entries: Sequence[DraftEntry]) -> list[str]:
     """Returns the agenda titles that were discussed, or the topics' titles if there are none."""
     item_ids = {entry.agenda_item_id for entry in entries}
     titles = [
-        Section(AgendaTopic(item.title), []).subject
-        for item in items
-        if not item.off_record and (item.done or item.started_at or item.id in item_ids)
+        _get_programme_subject(item, part) if part else Section(AgendaTopic(item.title), []).subject
+        for item, part in rows
+        if not item.off_record and (part or item.done or item.started_at or item.id in item_ids)
     ]
     topic_titles = [
         truncate_text(entry.text.partition(":")[0], MAX_QUOTE_LENGTH)
@@ -84,14 +93,15 @@ def _describe_decisions(items: Sequence[AgendaItem], decisions: Sequence[DraftEn
     return f"{_describe_count(len(decisions), 'decision')} made{separator} {quotes}"
 
 
-def _compose_summary(items: Sequence[AgendaItem], all_entries: Sequence[DraftEntry]) -> str:
+def _compose_summary(session: Session, meeting: Meeting, all_entries: Sequence[DraftEntry]) -> str:
+    rows = [(item, part) for item, part in list_part_rows(session, [meeting.id]) if item.deleted_at is None]
     entries = [entry for entry in all_entries if entry.text and entry.review != EntryReview.REJECTED]
     count_by_kind = Counter(entry.kind for entry in entries)
     sentences = []
-    if subjects := _list_subjects(items, entries):
+    if subjects := _list_subjects(rows, entries):
         sentences.append(f"The meeting covered {join_list(subjects[:MAX_SUBJECT_COUNT])}")
     if decisions := [entry for entry in entries if entry.kind == EntryKind.DECISION]:
-        sentences.append(_describe_decisions(items, decisions))
+        sentences.append(_describe_decisions([item for item, _ in rows], decisions))
     if assignment_count := count_by_kind[EntryKind.ACTION_ITEM]:
         sentences.append(f"{_describe_count(assignment_count, 'assignment')} given")
     if future_topic_count := count_by_kind[EntryKind.FUTURE_TOPIC]:
