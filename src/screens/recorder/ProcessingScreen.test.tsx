@@ -86,6 +86,12 @@ test('Retry asks the server to process it again', async () => {
   expect(api.getRequests('POST /recordings/{recording_id}/retry')).toHaveLength(1);
 });
 
+test('a member is led to read the draft', async () => {
+  await renderProcessing({}, { role: 'member', status: 'review' });
+
+  expect(await screen.findByRole('button', { name: 'Read the draft' })).toBeOnTheScreen();
+});
+
 test('a member is not offered Retry', async () => {
   await renderProcessing(FAILED, { role: 'member' });
 

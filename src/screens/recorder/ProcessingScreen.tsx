@@ -13,28 +13,25 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ProcessingCard, UploadCard } from './ProcessingCard';
 import { UnsentRecordingCard } from './UnsentRecordingCard';
 
+function getNextStep(status: Meeting['status'], isLeader: boolean) {
+  if (status === 'approved') return { route: 'Meeting', labelKey: 'openMinutes' } as const;
+  if (status !== 'processing' && status !== 'review')
+    return { route: 'Meeting', labelKey: 'openMeeting' } as const;
+  if (!isLeader) return { route: 'Review', labelKey: 'readDraft' } as const;
+  return { route: 'Review', labelKey: status === 'review' ? 'openReview' : 'openDraft' } as const;
+}
+
 function NextStepButton({ meeting: { id: meetingId, status } }: { meeting: Meeting }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const open = (route: 'Meeting' | 'Review') => () =>
-    navigation.navigate(route, { meetingId }, { pop: true });
-
-  switch (status) {
-    case 'processing':
-      return (
-        <Button variant="secondary" label={t('recorder.processing.openDraft')} onPress={open('Review')} />
-      );
-    case 'review':
-      return <Button label={t('recorder.processing.openReview')} onPress={open('Review')} />;
-    case 'approved':
-      return (
-        <Button variant="secondary" label={t('recorder.processing.openMinutes')} onPress={open('Meeting')} />
-      );
-    default:
-      return (
-        <Button variant="secondary" label={t('recorder.processing.openMeeting')} onPress={open('Meeting')} />
-      );
-  }
+  const { route, labelKey } = getNextStep(status, useCurrentMember().isLeader);
+  return (
+    <Button
+      variant={status === 'review' ? 'primary' : 'secondary'}
+      label={t(`recorder.processing.${labelKey}`)}
+      onPress={() => navigation.navigate(route, { meetingId }, { pop: true })}
+    />
+  );
 }
 
 /** Each recording's upload and processing state. Audio on this phone shows even without the meeting. */

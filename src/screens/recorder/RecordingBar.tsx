@@ -14,6 +14,9 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { sizes, spacing, type TintName, useTheme } from '../../theme';
 import { ElapsedTime } from './ElapsedTime';
 
+/** The bar is on every screen, so its text grows less than the content's. */
+const MAX_FONT_SCALE = 1.4;
+
 interface BarProps {
   icon: IconName;
   label: string;
@@ -33,7 +36,13 @@ function Bar({ icon, label, tint, onPress, children }: BarProps) {
     <View style={{ backgroundColor, paddingLeft: insets.left, paddingRight: insets.right }}>
       <Touchable aria-label={label} onPress={() => onPress()} style={styles.bar}>
         <Icon name={icon} size={18} {...foreground} />
-        <Text variant="label" numberOfLines={2} style={styles.label} {...foreground}>
+        <Text
+          variant="label"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.label}
+          {...foreground}
+        >
           {label}
         </Text>
         {children}
@@ -63,7 +72,7 @@ function ActiveBar({
       tint={tint}
       onPress={() => navigation.navigate('Recorder', { meetingId }, { pop: true })}
     >
-      <ElapsedTime variant="label" color="onDanger" tint={tint} />
+      <ElapsedTime variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE} color="onDanger" tint={tint} />
     </Bar>
   );
 }
@@ -83,7 +92,7 @@ function UnsentBar({ recording: { id, meetingId, status } }: { recording: LocalR
   return (
     <Bar icon="cloud-upload-outline" tint="council" label={label} onPress={openProcessing}>
       {percent !== null && (
-        <Text variant="label" tint="council">
+        <Text variant="label" tint="council" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t('recorder.processing.percent', { percent })}
         </Text>
       )}

@@ -6,7 +6,7 @@ import { IconCircle, Text } from '../../components';
 import { useCurrentMember } from '../../lib/api/me';
 import { useGetMemberName } from '../../lib/api/members';
 import { formatInstant } from '../../lib/dates';
-import { spacing, type TintName } from '../../theme';
+import { spacing, type TintName, useIsLargeText } from '../../theme';
 
 interface RecordingHeaderProps {
   startedAt: string;
@@ -26,6 +26,7 @@ export function RecordingHeader({
 }: RecordingHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useCurrentMember();
+  const isLargeText = useIsLargeText();
   const name = useGetMemberName()(startedBy);
   const length =
     durationSec < 60
@@ -35,14 +36,14 @@ export function RecordingHeader({
 
   return (
     <View style={styles.header}>
-      <IconCircle icon="mic-outline" tint={tint} />
+      {!isLargeText && <IconCircle icon="mic-outline" tint={tint} />}
       <View style={styles.text}>
         <Text variant="title">
           {t('recorder.processing.recordingTitle', { time: formatInstant(startedAt, timeZone, 'time') })}
         </Text>
         {details ? <Text variant="secondary">{details}</Text> : null}
       </View>
-      {children}
+      {children ? <View style={styles.control}>{children}</View> : null}
     </View>
   );
 }
@@ -50,4 +51,6 @@ export function RecordingHeader({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
+  // The margins keep the control's 44-point target from narrowing the text.
+  control: { marginHorizontal: -spacing.md },
 });

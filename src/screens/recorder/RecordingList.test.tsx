@@ -29,6 +29,12 @@ async function pressButton(name: string) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
+test('a discarded recording offers to be used after all', async () => {
+  await renderList({ state: 'discarded', canRetry: true });
+
+  expect(await screen.findByRole('button', { name: 'Use this recording' })).toBeOnTheScreen();
+});
+
 test('Play opens the signed URL', async () => {
   const { services } = await renderList();
 

@@ -66,12 +66,18 @@ function RecordingCard({ recording, mayManage }: { recording: Recording; mayMana
   );
 }
 
+interface RecordingListProps {
+  meetingId: string;
+  filter?: (recording: Recording) => boolean;
+}
+
 /** An ended meeting's recordings, each with its state, its player and a leader's options. */
-export function RecordingList({ meetingId }: { meetingId: string }): ReactElement | null {
+export function RecordingList({ meetingId, filter }: RecordingListProps): ReactElement | null {
   const { t } = useTranslation();
   const { isLeader } = useCurrentMember();
   const meeting = useMeeting(meetingId).data;
-  const recordings = useRecordings(meetingId, { refetchKey: meeting?.revision }).data ?? [];
+  const allRecordings = useRecordings(meetingId, { refetchKey: meeting?.revision }).data ?? [];
+  const recordings = filter ? allRecordings.filter(filter) : allRecordings;
   if (recordings.length === 0) return null;
 
   const mayManage = isLeader && meeting !== undefined && meeting.status !== 'approved';

@@ -30,7 +30,7 @@ function RecordingCommandDialog({
   const { isPending, error } = command === 'discard' ? discard : deletion;
   const path = { recording_id: recording.id };
 
-  function confirm() {
+  function runCommand() {
     if (command === 'discard') discard.mutate({ path }, { onSuccess: onClose });
     else
       deletion.mutate({ path, query: { keepTranscript: command === 'deleteAudio' } }, { onSuccess: onClose });
@@ -44,7 +44,7 @@ function RecordingCommandDialog({
       isDestructive={command !== 'discard'}
       isPending={isPending}
       error={error && getErrorMessage(error)}
-      onConfirm={confirm}
+      onConfirm={runCommand}
       onCancel={onClose}
     />
   );
@@ -53,15 +53,15 @@ function RecordingCommandDialog({
 /** A leader's options for deleting a recording before approval. */
 export function RecordingMenu({ recording }: { recording: Recording }): ReactElement {
   const { t } = useTranslation();
-  const [open, setOpen] = useState<Command | 'menu' | null>(null);
-  const close = () => setOpen(null);
+  const [overlay, setOverlay] = useState<Command | 'menu' | null>(null);
+  const closeOverlay = () => setOverlay(null);
   const commands: Command[] =
     recording.hasAudio && recording.hasSpeech ? ['deleteAudio', 'deleteAll'] : ['deleteAll'];
   const actions = commands.map((command): SheetAction => ({
     label: t(`recorder.menu.${command}`),
     icon: command === 'deleteAudio' ? 'volume-mute-outline' : 'trash-outline',
     isDestructive: true,
-    onPress: () => setOpen(command),
+    onPress: () => setOverlay(command),
   }));
 
   return (
@@ -69,13 +69,13 @@ export function RecordingMenu({ recording }: { recording: Recording }): ReactEle
       <IconButton
         icon="ellipsis-horizontal"
         label={t('recorder.menu.label')}
-        onPress={() => setOpen('menu')}
+        onPress={() => setOverlay('menu')}
       />
-      {open === 'menu' && (
-        <ActionSheet title={t('recorder.processing.title')} actions={actions} onClose={close} />
+      {overlay === 'menu' && (
+        <ActionSheet title={t('recorder.processing.title')} actions={actions} onClose={closeOverlay} />
       )}
-      {open !== null && open !== 'menu' && (
-        <RecordingCommandDialog recording={recording} command={open} onClose={close} />
+      {overlay !== null && overlay !== 'menu' && (
+        <RecordingCommandDialog recording={recording} command={overlay} onClose={closeOverlay} />
       )}
     </>
   );
@@ -94,7 +94,7 @@ export function RecordingActions({ recording }: { recording: Recording }): React
         <Button
           variant="secondary"
           icon="refresh"
-          label={t('common.retry')}
+          label={t(recording.state === 'discarded' ? 'recorder.menu.restore' : 'common.retry')}
           isPending={retry.isPending}
           onPress={() => retry.mutate({ path: { recording_id: recording.id } })}
         />

@@ -6,7 +6,7 @@ import { type Agenda, useAgenda } from '../../lib/api/agenda';
 import { useCurrentMember } from '../../lib/api/me';
 import { useGetMemberName } from '../../lib/api/members';
 import { type Recording, useRecordings } from '../../lib/api/recordings';
-import { useSeriesList } from '../../lib/api/series';
+import { useMeetingSeries } from '../meetings/useMeetingSeries';
 import { isOffRecord } from '../../lib/recording/AgendaFollower';
 import { useLocalRecordings, useRecorder } from '../../lib/recording/hooks';
 import { RecordButton } from './RecordButton';
@@ -49,7 +49,7 @@ function LiveRecordingPanel({ agenda }: { agenda: Agenda }) {
   const { meeting } = agenda;
   const { isLeader } = useCurrentMember();
   const { active, resume } = useRecorder();
-  const series = useSeriesList().data?.find(({ id }) => id === meeting.seriesId);
+  const series = useMeetingSeries(meeting);
   const recordings = useRecordings(meeting.id, { refetchKey: meeting.revision }).data ?? [];
   const localIds = useLocalRecordings().map(({ id }) => id);
   const remoteCaptures = recordings.filter(
