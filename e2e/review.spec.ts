@@ -112,6 +112,21 @@ test('a second leader sees an accepted entry without reloading', async ({ openAp
   await expect(otherPage.getByText('1 entry left to review')).toBeVisible();
 });
 
+test('text in an open editor survives another leader’s approval', async ({ openApp, ward }) => {
+  const meetingId = await createMeetingInReview(ward, []);
+  const page = await openApp(ward.people.president, `/meetings/${meetingId}`);
+  await page.getByRole('button', { name: 'Add a decision' }).click();
+  await page.getByLabel('Wording').fill('Buy chairs');
+
+  await createApi(ward.people.bishop).call('POST /meetings/{meeting_id}/approve', {
+    path: { meeting_id: meetingId },
+  });
+
+  await expect(page.getByText('Another leader just approved these minutes')).toBeVisible();
+  await expect(page.getByLabel('Wording')).toHaveValue('Buy chairs');
+  await expect(page.getByRole('button', { name: 'Add to minutes' })).toBeDisabled();
+});
+
 test('an admin’s reopening is shown, also after the next approval', async ({ openApp, sampleWard }) => {
   const meetingId = await findSampleMeeting(sampleWard, 'approved');
   const page = await openApp(sampleWard.people.admin, `/meetings/${meetingId}`);

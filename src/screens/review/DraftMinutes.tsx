@@ -5,7 +5,7 @@ import { type ScrollView, View } from 'react-native';
 import { ConfirmDialog, ListRow, RowGroup, Screen, StaleNotice } from '../../components';
 import type { DraftEntry } from '../../lib/api/draftEntries';
 import { useCurrentMember } from '../../lib/api/me';
-import { useRecordings } from '../../lib/api/recordings';
+import { type Recording, useRecordings } from '../../lib/api/recordings';
 import { useTranscripts } from '../../lib/api/transcripts';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../theme';
@@ -16,15 +16,29 @@ import { RecordingList } from '../recorder/RecordingList';
 import { WardBusiness } from '../sacrament/WardBusiness';
 import { ApprovalBar } from './ApprovalBar';
 import { EntryCard } from './EntryCard';
-import { EntryEditorSheet } from './EntryEditorSheet';
+import type { EditorSubject } from './EntryEditorSheet';
 import { ENTRY_KINDS } from './entryRules';
 import { EntrySection } from './EntrySection';
 import { EntrySource } from './EntrySource';
 import { ReviewHeading } from './ReviewHeading';
 import { useReviewActions } from './useReviewActions';
 
+interface DraftMinutesProps extends MinutesProps {
+  onOpenEditor: (subject: EditorSubject) => void;
+}
+
+function needsAttention({ state }: Recording) {
+  return state !== 'ready' && state !== 'discarded';
+}
+
 /** The review of a meeting that has ended. A member sees it without its controls. */
-export function DraftMinutes({ agenda, entries, query, onRefresh }: MinutesProps): ReactElement {
+export function DraftMinutes({
+  agenda,
+  entries,
+  query,
+  onRefresh,
+  onOpenEditor,
+}: DraftMinutesProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isLeader } = useCurrentMember();
@@ -33,12 +47,10 @@ export function DraftMinutes({ agenda, entries, query, onRefresh }: MinutesProps
   const series = useMeetingSeries(meeting);
   const recordings = useRecordings(meetingId, { refetchKey: meeting.revision }).data ?? [];
   const transcriptQuery = useTranscripts(meetingId, { refetchKey: meeting.revision });
-  const review = useReviewActions(meeting);
+  const review = useReviewActions(meeting, onOpenEditor);
   const actions = isLeader ? review.actions : undefined;
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const nextEntryRef = useRef<ComponentRef<typeof View>>(null);
-  const needsAttention = recordings.some(({ state }) => state !== 'ready' && state !== 'discarded');
-  const recordingList = recordings.length > 0 && <RecordingList meetingId={meetingId} />;
 
   function getItemIndex({ agendaItemId }: DraftEntry) {
     const index = items.findIndex(({ id }) => id === agendaItemId);
@@ -97,7 +109,7 @@ export function DraftMinutes({ agenda, entries, query, onRefresh }: MinutesProps
     >
       <StaleNotice query={query} />
       <ReviewHeading meeting={meeting} entries={entries} />
-      {needsAttention && recordingList}
+      <RecordingList meetingId={meetingId} filter={needsAttention} />
       {ENTRY_KINDS.map((kind) => (
         <EntrySection
           key={kind}
@@ -109,7 +121,7 @@ export function DraftMinutes({ agenda, entries, query, onRefresh }: MinutesProps
       ))}
       {series?.type === 'sacrament' && <WardBusiness meetingId={meetingId} isHiddenWhenEmpty />}
       <TranscriptSection meetingId={meetingId} query={transcriptQuery} isRecorded={recordings.length > 0} />
-      {!needsAttention && recordingList}
+      <RecordingList meetingId={meetingId} filter={(recording) => !needsAttention(recording)} />
       <RowGroup>
         <ListRow
           icon="list-outline"
@@ -117,9 +129,6 @@ export function DraftMinutes({ agenda, entries, query, onRefresh }: MinutesProps
           onPress={() => navigation.navigate('Agenda', { meetingId })}
         />
       </RowGroup>
-      {review.editorSubject && (
-        <EntryEditorSheet agenda={agenda} subject={review.editorSubject} onClose={review.closeOverlay} />
-      )}
       {review.withdrawnEntry && (
         <ConfirmDialog
           title={t('review.withdraw.title')}
@@ -127,7 +136,7 @@ export function DraftMinutes({ agenda, entries, query, onRefresh }: MinutesProps
           confirmLabel={t('review.withdraw.confirm')}
           isDestructive
           onConfirm={review.confirmWithdrawal}
-          onCancel={review.closeOverlay}
+          onCancel={review.cancelWithdrawal}
         />
       )}
     </Screen>

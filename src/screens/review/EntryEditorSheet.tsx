@@ -9,6 +9,7 @@ import {
   DropdownField,
   Field,
   MemberField,
+  Notice,
   Sheet,
   TextField,
   useSnackbar,
@@ -57,6 +58,7 @@ export function EntryEditorSheet({ agenda, subject, onClose }: EntryEditorSheetP
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const isStored = 'id' in subject;
+  const isApproved = agenda.meeting.status === 'approved';
   const isActionItem = values.kind === 'actionItem';
   const text = values.text.trim();
   const changedNames = FIELD_NAMES.filter((name) => values[name] !== initialValues[name]);
@@ -101,10 +103,19 @@ export function EntryEditorSheet({ agenda, subject, onClose }: EntryEditorSheetP
       footer={
         <Button
           label={t(isStored ? 'review.editor.saveAndAccept' : 'review.editor.add')}
+          isDisabled={isApproved}
           onPress={saveEntry}
         />
       }
     >
+      {isApproved && (
+        <Notice
+          tint="warning"
+          icon="lock-closed-outline"
+          title={t('review.editor.approvedTitle')}
+          message={t('review.editor.approvedMessage')}
+        />
+      )}
       <TextField
         label={t('review.editor.text')}
         value={values.text}

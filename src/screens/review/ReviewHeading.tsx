@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Notice, Pill, ProgressBar, Text } from '../../components';
 import type { Agenda } from '../../lib/api/agenda';
@@ -7,6 +8,7 @@ import type { DraftEntry } from '../../lib/api/draftEntries';
 import { useCurrentMember } from '../../lib/api/me';
 import { useGetMemberName } from '../../lib/api/members';
 import { formatInstant } from '../../lib/dates';
+import { spacing } from '../../theme';
 import { MeetingHeading } from '../archive/MeetingHeading';
 
 interface ReviewHeadingProps {
@@ -19,6 +21,7 @@ export function ReviewHeading({ meeting, entries }: ReviewHeadingProps): ReactEl
   const { isLeader, timeZone } = useCurrentMember();
   const getMemberName = useGetMemberName();
   const reviewedCount = entries.filter(({ review }) => review !== 'pending').length;
+  const progressLabel = t('review.progress', { reviewedCount, totalCount: entries.length });
 
   function getIntroduction() {
     if (!isLeader) return t('review.memberNotice');
@@ -34,10 +37,14 @@ export function ReviewHeading({ meeting, entries }: ReviewHeadingProps): ReactEl
         status={<Pill label={t('review.draft')} tint="warning" icon="create-outline" />}
       >
         {entries.length > 0 && (
-          <ProgressBar
-            progress={reviewedCount / entries.length}
-            label={t('review.progress', { reviewedCount, totalCount: entries.length })}
-          />
+          <View style={styles.progress}>
+            <View style={styles.progressBar}>
+              <ProgressBar progress={reviewedCount / entries.length} label={progressLabel} />
+            </View>
+            <Text aria-hidden variant="chip" color="textSecondary">
+              {progressLabel}
+            </Text>
+          </View>
         )}
         <Text variant="caption">{getIntroduction()}</Text>
       </MeetingHeading>
@@ -55,3 +62,8 @@ export function ReviewHeading({ meeting, entries }: ReviewHeadingProps): ReactEl
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  progressBar: { flex: 1 },
+});

@@ -27,20 +27,21 @@ export interface ReviewActions {
 
 interface ReviewState {
   actions: ReviewActions;
-  editorSubject: EditorSubject | null;
   /** An entry of reopened minutes whose undo awaits confirmation, because it removes an assigned item. */
   withdrawnEntry: DraftEntry | null;
   confirmWithdrawal: () => void;
-  closeOverlay: () => void;
+  cancelWithdrawal: () => void;
 }
 
-export function useReviewActions(meeting: Agenda['meeting']): ReviewState {
+export function useReviewActions(
+  meeting: Agenda['meeting'],
+  openEditor: (subject: EditorSubject) => void,
+): ReviewState {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { showUndo } = useSnackbar();
   const { reviewEntries } = useDraftEntryMutations();
   const members = useMembers().data;
-  const [editorSubject, setEditorSubject] = useState<EditorSubject | null>(null);
   const [withdrawnEntry, setWithdrawnEntry] = useState<DraftEntry | null>(null);
 
   function setReview(entries: DraftEntry[], review: EntryReview) {
@@ -49,7 +50,7 @@ export function useReviewActions(meeting: Agenda['meeting']): ReviewState {
   }
 
   function acceptEntry(entry: DraftEntry) {
-    if (!isEntryComplete(entry, members)) return setEditorSubject(entry);
+    if (!isEntryComplete(entry, members)) return openEditor(entry);
     setReview([entry], 'accepted');
     haptics.confirm();
   }
@@ -57,7 +58,7 @@ export function useReviewActions(meeting: Agenda['meeting']): ReviewState {
   function acceptEntries(entries: DraftEntry[]) {
     const completeEntries = entries.filter((entry) => isEntryComplete(entry, members));
     const acceptedCount = completeEntries.length;
-    if (acceptedCount === 0) return setEditorSubject(entries[0] ?? null);
+    if (acceptedCount === 0) return entries[0] && openEditor(entries[0]);
     setReview(completeEntries, 'accepted');
     haptics.confirm();
     const message =
@@ -77,14 +78,9 @@ export function useReviewActions(meeting: Agenda['meeting']): ReviewState {
     else setReview([entry], 'pending');
   }
 
-  function closeOverlay() {
-    setEditorSubject(null);
-    setWithdrawnEntry(null);
-  }
-
   function confirmWithdrawal() {
     if (withdrawnEntry) setReview([withdrawnEntry], 'pending');
-    closeOverlay();
+    setWithdrawnEntry(null);
   }
 
   const actions: ReviewActions = {
@@ -92,8 +88,8 @@ export function useReviewActions(meeting: Agenda['meeting']): ReviewState {
     acceptEntries,
     rejectEntries,
     undoReview,
-    editEntry: setEditorSubject,
-    addEntry: (kind) => setEditorSubject({ kind }),
+    editEntry: openEditor,
+    addEntry: (kind) => openEditor({ kind }),
   };
-  return { actions, editorSubject, withdrawnEntry, confirmWithdrawal, closeOverlay };
+  return { actions, withdrawnEntry, confirmWithdrawal, cancelWithdrawal: () => setWithdrawnEntry(null) };
 }
