@@ -15,26 +15,33 @@ interface AnalysisSectionProps {
 }
 
 /** An agenda item with any entry counts as one topic. */
-function countEntries(entries: DraftEntry[], kind: EntryKind) {
-  if (kind !== 'topic') return entries.filter((entry) => entry.kind === kind).length;
+function countTopics(entries: DraftEntry[]) {
   const topicEntries = entries.filter((entry) => entry.kind === 'topic' || entry.agendaItemId !== null);
   return new Set(topicEntries.map(({ id, agendaItemId }) => agendaItemId ?? id)).size;
 }
 
 export function AnalysisSection({ agenda, entries }: AnalysisSectionProps): ReactElement {
   const { t } = useTranslation();
-  const actionItems = useActionItems({ meetingId: agenda.meeting.id }).data ?? [];
-  const trackedItems = actionItems.filter(({ status }) => status !== 'cancelled');
+  const actionItems = useActionItems({ meetingId: agenda.meeting.id }).data;
+  const trackedItems = actionItems?.filter(({ status }) => status !== 'cancelled') ?? [];
   const doneCount = trackedItems.filter(({ status }) => status === 'done').length;
   const overdueCount = trackedItems.filter(({ isOverdue }) => isOverdue).length;
   const doneLabel = t('archive.analysis.doneCount', { doneCount, count: trackedItems.length });
+  const keptEntries = entries.filter(isEntryKept);
+  const countEntries = (kind: EntryKind) => keptEntries.filter((entry) => entry.kind === kind).length;
+  const counts = {
+    topic: countTopics(keptEntries),
+    decision: countEntries('decision'),
+    // The meeting's action items include those that were added outside the review.
+    actionItem: actionItems ? trackedItems.length : countEntries('actionItem'),
+  };
 
   return (
     <Section title={t('archive.analysis.title')}>
       <RowGroup>
         <View style={styles.counts}>
           {(['topic', 'decision', 'actionItem'] as const).map((kind) => {
-            const count = countEntries(entries.filter(isEntryKept), kind);
+            const count = counts[kind];
             return (
               <View key={kind} accessible style={styles.count}>
                 <Text variant="heading" color="primary">

@@ -8,6 +8,7 @@ import { buildAgenda, buildAgendaItem, MEETING_ID } from '../../testing/meetingF
 import { buildEntry, buildMinutesHandlers } from '../../testing/minutesFixtures';
 import { renderScreen } from '../../testing/renderScreen';
 import { MinutesScreen } from '../review/MinutesScreen';
+import { buildOutline } from './minutesOutline';
 
 const params = { meetingId: MEETING_ID };
 const APPROVED_AGENDA: Agenda = {
@@ -56,6 +57,12 @@ test('an agenda item that never came up is labelled', async () => {
   await renderMinutes();
 
   expect(screen.getAllByText('Not reached')).toHaveLength(1);
+});
+
+test('a part of a sacrament meeting counts as reached without being stepped through', () => {
+  const { blocks } = buildOutline(APPROVED_AGENDA, [], true);
+
+  expect(blocks.map(({ isReached }) => isReached)).toEqual([true, true]);
 });
 
 test('attendance names who was absent', async () => {

@@ -27,11 +27,11 @@ export function ApprovedMinutes({ agenda, entries, query, onRefresh }: MinutesPr
   const { isAdmin, organization, timeZone } = useCurrentMember();
   const getMemberName = useGetMemberName();
   const { meeting } = agenda;
-  const series = useMeetingSeries(meeting);
+  const isSacrament = useMeetingSeries(meeting)?.type === 'sacrament';
   const recordings = useRecordings(meeting.id).data;
   const transcriptQuery = useTranscripts(meeting.id);
   const [isPrinting, setIsPrinting] = useState(false);
-  const outline = buildOutline(agenda, entries);
+  const outline = buildOutline(agenda, entries, isSacrament);
 
   function describeEvent(key: 'approvedBy' | 'reopenedBy', memberId: string | null, instant: string | null) {
     const name = getMemberName(memberId) ?? t('archive.unknownMember');
@@ -62,7 +62,7 @@ export function ApprovedMinutes({ agenda, entries, query, onRefresh }: MinutesPr
         />
       </MeetingHeading>
       <MinutesSections outline={outline} />
-      {series?.type === 'sacrament' && <WardBusiness meetingId={meeting.id} isHiddenWhenEmpty />}
+      {isSacrament && <WardBusiness meetingId={meeting.id} isHiddenWhenEmpty />}
       <MeetingActionsSection meetingId={meeting.id} />
       <AttendanceSection outline={outline} />
       <AnalysisSection agenda={agenda} entries={entries} />

@@ -126,7 +126,13 @@ export function AttendanceSection({
 
 const styles = StyleSheet.create({
   block: { gap: spacing.md, padding: spacing.lg },
-  blockHeader: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  blockHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   blockTitle: { flexGrow: 1, flexShrink: 1 },
   entry: { gap: spacing.xs },
   kind: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

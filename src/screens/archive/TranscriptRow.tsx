@@ -91,7 +91,12 @@ const useStyles = createStyles(({ colors, tints }) => ({
     paddingHorizontal: spacing.md,
   },
   // The margins keep the 44-point target from making the card taller.
-  speakerButton: { zIndex: 1, marginTop: -spacing.xs, marginBottom: -spacing.lg },
+  speakerButton: {
+    zIndex: 1,
+    paddingVertical: spacing.md,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.lg,
+  },
   speakerText: { marginTop: spacing.sm, marginBottom: -spacing.xs },
   speakerName: { flexShrink: 1 },
   line: { flexDirection: 'row', alignItems: 'center' },

@@ -21,12 +21,17 @@ export interface MinutesOutline {
 }
 
 /** Organizes the kept entries by agenda item, for the screen and for print. */
-export function buildOutline({ items, attendance }: Agenda, entries: DraftEntry[]): MinutesOutline {
+export function buildOutline(
+  { items, attendance }: Agenda,
+  entries: DraftEntry[],
+  isSacrament: boolean,
+): MinutesOutline {
   const keptEntries = entries.filter(isEntryKept);
   const orderedEntries = BLOCK_KIND_ORDER.flatMap((kind) =>
     keptEntries.filter((entry) => entry.kind === kind),
   );
-  const isProgressTracked = items.some((item) => item.done);
+  // A sacrament meeting follows its programme, whether or not anyone steps through it.
+  const isProgressTracked = !isSacrament && items.some((item) => item.done);
 
   const blocks = items.map(({ id, title, presenterId, done, startedAt }): MinutesBlock => {
     const itemEntries = orderedEntries

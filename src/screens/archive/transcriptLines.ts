@@ -1,4 +1,5 @@
 import type { Segment } from '../../lib/api/transcripts';
+import { matchesQuery } from '../../lib/textFilter';
 
 export interface TranscriptLine {
   segmentIndex: number;
@@ -9,16 +10,15 @@ export interface TranscriptLine {
   startedItemId: string | null;
 }
 
-/** Returns the lines that contain every word of `searchText`, ignoring case. */
+/** Returns the lines that contain every word of `searchText`, ignoring case, accents and apostrophes. */
 export function listLines(segments: readonly Segment[], searchText: string): TranscriptLine[] {
-  const words = searchText.toLowerCase().split(/\s+/).filter(Boolean);
+  const isSearching = searchText.trim() !== '';
   const lines: TranscriptLine[] = [];
   segments.forEach((segment, segmentIndex) => {
-    const text = segment.text.toLowerCase();
-    if (!words.every((word) => text.includes(word))) return;
+    if (isSearching && !matchesQuery(segment.text, searchText)) return;
     const previous = lines.at(-1)?.segment;
     const startedItemId = segment.agendaItemId === previous?.agendaItemId ? null : segment.agendaItemId;
-    const startsTurn = words.length > 0 || startedItemId !== null || segment.speaker !== previous?.speaker;
+    const startsTurn = isSearching || startedItemId !== null || segment.speaker !== previous?.speaker;
     lines.push({ segmentIndex, segment, startsTurn, startedItemId });
   });
   return lines;
