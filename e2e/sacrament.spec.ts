@@ -6,6 +6,7 @@ import { toZonedTime } from '../src/lib/dates';
 import { confirmStep, shareProgramme } from './support/callings';
 import { createApi, type Ward } from './support/devApi';
 import { expect, pickOption, test } from './support/fixtures';
+import { dragItemAbove, fetchAgenda } from './support/meetings';
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name });
@@ -126,6 +127,25 @@ test('both documents print offline, and only the conducting sheet has the busine
   expect(conductingSheet).toMatch(/Laura Chen.*Grace Kim/s);
   expect(publicProgramme).toMatch(/Ana Tuiasosopo/);
   expect(publicProgramme).not.toMatch(/Laura Chen|Grace Kim|Primary Teacher|business/i);
+});
+
+test('an added item is dragged to its position in the programme', async ({ openApp, ward }) => {
+  const meetingId = await createMeetingToday(ward);
+  const page = await openApp(ward.people.bishop, `/programmes/${meetingId}`);
+  await page.setViewportSize({ width: 390, height: 1600 });
+  await getButton(page, 'Add to the programme').click();
+  await getButton(page, 'Something else').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Baby blessing');
+  await getButton(page, 'Save').click();
+
+  await getButton(page, 'Reorder').click();
+  const dropItem = await dragItemAbove(page, 'Baby blessing', 'Sacrament hymn');
+  await dropItem();
+
+  const api = createApi(ward.people.bishop);
+  await expect
+    .poll(async () => (await fetchAgenda(api, meetingId)).items.map(({ title }) => title).join())
+    .toContain('Ward business,Baby blessing,Sacrament hymn');
 });
 
 test('an imported hymn can be found', async ({ openApp, ward }) => {

@@ -20,10 +20,11 @@ export function useCallings(): QueryState<Calling[]> {
 export function useCalling(callingId: string | undefined): QueryState<Calling> {
   const query = useCallings();
   const data = query.data?.find(({ id }) => id === callingId);
-  return { ...query, data, isHidden: query.data !== undefined && !data && !query.isFetching };
+  const isMissing = query.data !== undefined && !data && !query.isFetching;
+  return { ...query, data, isHidden: query.isHidden || isMissing };
 }
 
-export function usePositions(): QueryState<Position[]> {
+function usePositions(): QueryState<Position[]> {
   return useApiQuery('GET /positions', {}, { applyMutation: applyPositionMutation });
 }
 

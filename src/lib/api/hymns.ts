@@ -8,7 +8,6 @@ import { useApiQuery } from './useApiQuery';
 
 export type Hymn = Schemas['HymnRead'];
 export type HymnFields = Pick<Hymn, 'number' | 'title' | 'isSacramentHymn'>;
-export type HymnImportResult = Schemas['HymnImportRead'];
 
 function applyHymnMutation(hymns: Hymn[], mutation: Mutation): Hymn[] {
   switch (mutation.endpoint) {

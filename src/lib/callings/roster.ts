@@ -1,4 +1,5 @@
 import type { Schemas } from '../api/endpoints';
+import { groupByKey } from '../groupByKey';
 import { type Calling, isCurrent, isInProgress } from './steps';
 
 export type Position = Schemas['PositionRead'];
@@ -18,20 +19,6 @@ export function getPositionKey({ unit, position }: PositionName): string {
 
 export function getPersonKey({ memberId, memberName }: Pick<Calling, 'memberId' | 'memberName'>): string {
   return memberId ?? memberName.toLowerCase();
-}
-
-/** Groups `items` by key, in order of first appearance. Hermes lacks `Map.groupBy`. */
-export function groupByKey<Item>(
-  items: readonly Item[],
-  getKey: (item: Item) => string,
-): Map<string, [Item, ...Item[]]> {
-  const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) {
-    const group = groups.get(getKey(item));
-    if (group) group.push(item);
-    else groups.set(getKey(item), [item]);
-  }
-  return groups;
 }
 
 /**

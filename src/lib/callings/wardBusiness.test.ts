@@ -1,6 +1,6 @@
 import { buildCalling, buildExtendedCalling } from '../../testing/callingFixtures';
 import type { Calling } from './steps';
-import { listWardBusiness } from './wardBusiness';
+import { hasUnconfirmedBusiness, listWardBusiness } from './wardBusiness';
 
 function listActions(...callings: Calling[]) {
   return listWardBusiness(callings, 'meeting-1', '2020-03-08').map(({ action, isAnnounced }) => [
@@ -27,4 +27,13 @@ test.each([
   ['what another meeting announced', buildCalling({ sustainedMeetingId: 'meeting-2' })],
 ])('%s is not business', (_, calling) => {
   expect(listActions(calling)).toEqual([]);
+});
+
+test.each([
+  ['2020-03-07', true],
+  ['2020-03-08', false],
+])('for a calling extended on %s, a reminder to confirm is %s', (extendedAt, expected) => {
+  const callings = [buildExtendedCalling({ extendedAt })];
+
+  expect(hasUnconfirmedBusiness(callings, 'meeting-1', '2020-03-08')).toBe(expected);
 });

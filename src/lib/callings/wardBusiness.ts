@@ -40,3 +40,17 @@ export function listWardBusiness(
     }));
   return [...releases, ...sustainings];
 }
+
+/**
+ * True when a past meeting had business and none of it was confirmed. A calling that was extended
+ * on `meetingDate` does not count, because that usually happens after the meeting.
+ */
+export function hasUnconfirmedBusiness(
+  callings: readonly Calling[],
+  meetingId: string,
+  meetingDate: string,
+): boolean {
+  const items = listWardBusiness(callings, meetingId, meetingDate);
+  if (items.some(({ isAnnounced }) => isAnnounced)) return false;
+  return items.some(({ action, calling }) => action === 'release' || calling.extendedAt !== meetingDate);
+}

@@ -27,7 +27,8 @@ import {
   listTakenSteps,
   MAIN_STATUSES,
 } from '../../lib/callings/steps';
-import { formatDate, getToday } from '../../lib/dates';
+import { formatDate } from '../../lib/dates';
+import { useToday } from '../../lib/useToday';
 import { i18n } from '../../locales';
 import type { ScreenProps } from '../../navigation/types';
 import { CallingControls } from './CallingControls';
@@ -54,7 +55,8 @@ function buildSteps(calling: Calling): Step[] {
 export function CallingDetailScreen({ navigation, route }: ScreenProps<'CallingDetail'>): ReactElement {
   const { t } = useTranslation();
   const { callingId } = route.params;
-  const { isLeader, timeZone } = useCurrentMember();
+  const { isLeader } = useCurrentMember();
+  const today = useToday();
   const query = useCalling(callingId);
   const callings = useCallings().data ?? [];
   const [step, setStep] = useState<StepStatus | null>(null);
@@ -106,7 +108,7 @@ export function CallingDetailScreen({ navigation, route }: ScreenProps<'CallingD
           {position}
         </Text>
         <StatusPill calling={calling} />
-        {calling.sustainedAt && <Text variant="secondary">{formatPeriod(calling, getToday(timeZone))}</Text>}
+        {calling.sustainedAt && <Text variant="secondary">{formatPeriod(calling, today)}</Text>}
       </Card>
       {!calling.sustainedAt && (
         <Notice

@@ -21,7 +21,7 @@ import {
   listTakenSteps,
   type StepDateField,
 } from '../../lib/callings/steps';
-import { getToday } from '../../lib/dates';
+import { useToday } from '../../lib/useToday';
 import { useServices } from '../../lib/services/ServicesContext';
 import type { ScreenProps } from '../../navigation/types';
 import { CallingFields, type CallingNames } from './CallingFields';
@@ -38,7 +38,7 @@ function CallingForm({ calling, navigation, route }: ScreenProps<'CallingEditor'
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { createCalling, updateCalling } = useCallingActions();
-  const today = getToday(useCurrentMember().timeZone);
+  const today = useToday();
   const [stage, setStage] = useState<Stage>('proposal');
   const [nameChanges, setNameChanges] = useState<Partial<CallingNames>>({});
   const [dateChanges, setDateChanges] = useState<StepDates>({});

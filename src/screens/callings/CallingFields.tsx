@@ -5,7 +5,8 @@ import { DropdownField, FormGroup } from '../../components';
 import { useCallings, useRoster } from '../../lib/api/callings';
 import { MAX_LENGTH } from '../../lib/api/limits';
 import { useMembers } from '../../lib/api/members';
-import { getPersonKey, getPositionKey, groupByKey } from '../../lib/callings/roster';
+import { getPersonKey, getPositionKey } from '../../lib/callings/roster';
+import { groupByKey } from '../../lib/groupByKey';
 import { type Calling, isCurrent } from '../../lib/callings/steps';
 
 export type CallingNames = Pick<Calling, 'position' | 'unit' | 'memberId' | 'memberName'>;

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListRow, Pill, Text } from '../../components';
-import { useCurrentMember } from '../../lib/api/me';
 import type { RosterEntry } from '../../lib/callings/roster';
 import { type Calling, isCurrent } from '../../lib/callings/steps';
-import { getToday } from '../../lib/dates';
+import { useToday } from '../../lib/useToday';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useTheme } from '../../theme';
 import { formatPeriod, formatTimeServed, STATUS_TINTS } from './presentation';
@@ -25,7 +24,7 @@ interface CallingRowProps {
 export function CallingRow({ calling, historyOf }: CallingRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const today = getToday(useCurrentMember().timeZone);
+  const today = useToday();
   const overlines = { person: calling.unit, position: undefined };
   const hasPlannedRelease = isCurrent(calling) && calling.plannedReleaseDate !== null;
 
@@ -38,7 +37,7 @@ export function CallingRow({ calling, historyOf }: CallingRowProps): ReactElemen
           ? formatTimeServed(calling.sustainedAt, today)
           : formatPeriod(calling, today)
       }
-      trailing={calling.status !== 'released' && <StatusPill calling={calling} />}
+      trailing={calling.status !== 'released' && !hasPlannedRelease && <StatusPill calling={calling} />}
       onPress={() => navigation.push('CallingDetail', { callingId: calling.id })}
     >
       {hasPlannedRelease && (

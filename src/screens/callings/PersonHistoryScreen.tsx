@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { QueryPlaceholder, Screen, StaleNotice, Text } from '../../components';
+import { Avatar, Card, QueryPlaceholder, Screen, StaleNotice, Text } from '../../components';
 import { useCalling, useCallings } from '../../lib/api/callings';
 import { getPersonKey } from '../../lib/callings/roster';
 import type { ScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
 import { CallingHistory } from './CallingHistory';
 
 export function PersonHistoryScreen({ route }: ScreenProps<'CallingPerson'>): ReactElement {
@@ -20,9 +22,12 @@ export function PersonHistoryScreen({ route }: ScreenProps<'CallingPerson'>): Re
   return (
     <Screen onRefresh={query.refetch}>
       <StaleNotice query={query} />
-      <Text role="heading" variant="heading">
-        {calling.memberName}
-      </Text>
+      <Card style={styles.heading}>
+        <Avatar name={calling.memberName} />
+        <Text role="heading" variant="heading" style={styles.name}>
+          {calling.memberName}
+        </Text>
+      </Card>
       <CallingHistory
         historyOf="person"
         callings={callings.filter((other) => getPersonKey(other) === getPersonKey(calling))}
@@ -30,3 +35,8 @@ export function PersonHistoryScreen({ route }: ScreenProps<'CallingPerson'>): Re
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  name: { flex: 1 },
+});

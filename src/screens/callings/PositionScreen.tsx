@@ -29,7 +29,7 @@ export function PositionScreen({ navigation, route }: ScreenProps<'CallingPositi
   if (!query.data || !entry) {
     return (
       <Screen>
-        <QueryPlaceholder query={{ ...query, isHidden: query.data !== undefined }} />
+        <QueryPlaceholder query={{ ...query, isHidden: query.isHidden || query.data !== undefined }} />
       </Screen>
     );
   }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, DateField, useSnackbar } from '../../components';
 import { useCallingActions } from '../../lib/api/callings';
-import { useCurrentMember } from '../../lib/api/me';
 import {
   type Calling,
   type CallingStatus,
@@ -11,7 +10,7 @@ import {
   getLatestDate,
   listTakenSteps,
 } from '../../lib/callings/steps';
-import { getToday } from '../../lib/dates';
+import { useToday } from '../../lib/useToday';
 import { useServices } from '../../lib/services/ServicesContext';
 
 interface DialogProps {
@@ -27,7 +26,7 @@ export function StepDialog({ calling, status, onClose }: DialogProps & { status:
   const { haptics } = useServices();
   const { showUndo } = useSnackbar();
   const { takeStep, undoStep } = useCallingActions();
-  const today = getToday(useCurrentMember().timeZone);
+  const today = useToday();
   const [date, setDate] = useState(today);
   const invalidStep = findInvalidStep([...listTakenSteps(calling), { status, date }], today);
 
@@ -62,7 +61,7 @@ export function PlanReleaseDialog({ calling, onClose }: DialogProps): ReactEleme
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { planRelease } = useCallingActions();
-  const today = getToday(useCurrentMember().timeZone);
+  const today = useToday();
   const [date, setDate] = useState(calling.plannedReleaseDate ?? today);
 
   function confirmPlan() {

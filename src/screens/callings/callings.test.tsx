@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCalling, buildCallingHandlers, buildExtendedCalling } from '../../testing/callingFixtures';
+import { createErrorHandler } from '../../testing/fakeApi';
 import { renderScreen } from '../../testing/renderScreen';
 import { CallingDetailScreen } from './CallingDetailScreen';
 import { CallingEditorScreen } from './CallingEditorScreen';
@@ -25,6 +26,12 @@ test.each([
   ['2022-02-06', '2 years, 1 month'],
 ])('time served until %s is %s', (endDate, expected) => {
   expect(formatTimeServed('2020-01-05', endDate)).toBe(expected);
+});
+
+test('a refused calling shows no access', async () => {
+  const handlers = { 'GET /callings': createErrorHandler(403, 'not_visible') };
+  await renderScreen(CallingDetailScreen, { params: { callingId: 'hidden' }, handlers });
+  expect(await screen.findByText('You don’t have access to this')).toBeOnTheScreen();
 });
 
 describe('the list', () => {

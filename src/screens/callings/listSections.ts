@@ -1,4 +1,5 @@
-import { getPersonKey, getPositionKey, groupByKey, type RosterEntry } from '../../lib/callings/roster';
+import { getPersonKey, getPositionKey, type RosterEntry } from '../../lib/callings/roster';
+import { groupByKey } from '../../lib/groupByKey';
 import {
   type Calling,
   getLatestDate,
@@ -27,8 +28,12 @@ function buildCallingRow(calling: Calling): Row {
   return { type: 'calling', key: calling.id, calling };
 }
 
+function groupByUnit(roster: readonly RosterEntry[]) {
+  return [...groupByKey(roster, ({ unit }) => unit.toLowerCase()).values()];
+}
+
 export function buildCurrentSections(roster: readonly RosterEntry[]): ListSection[] {
-  return [...groupByKey(roster, ({ unit }) => unit.toLowerCase()).values()].map((entries) => ({
+  return groupByUnit(roster).map((entries) => ({
     title: entries[0].unit,
     rows: entries.flatMap((entry): Row[] =>
       entry.isVacant
@@ -76,7 +81,7 @@ export function buildPositionSections(
   roster: readonly RosterEntry[],
 ): ListSection[] {
   const callingsByPosition = groupByKey(callings, getPositionKey);
-  return [...groupByKey(roster, ({ unit }) => unit.toLowerCase()).values()].map((entries) => ({
+  return groupByUnit(roster).map((entries) => ({
     title: entries[0].unit,
     rows: entries.map(getPositionKey).flatMap((key): Row[] => {
       const group = callingsByPosition.get(key);

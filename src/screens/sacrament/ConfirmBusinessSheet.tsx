@@ -18,7 +18,8 @@ import { useCurrentMember } from '../../lib/api/me';
 import { useProgrammeActions } from '../../lib/api/programmes';
 import type { Calling } from '../../lib/callings/steps';
 import type { BusinessItem } from '../../lib/callings/wardBusiness';
-import { addDays, getToday } from '../../lib/dates';
+import { addDays } from '../../lib/dates';
+import { useToday } from '../../lib/useToday';
 import { getProgrammeDate, type Programme } from '../../lib/sacrament/programme';
 import { useServices } from '../../lib/services/ServicesContext';
 
@@ -37,7 +38,7 @@ export function ConfirmBusinessSheet({ programme, items, onClose }: ConfirmBusin
   const { member, timeZone } = useCurrentMember();
   const { confirmBusiness } = useProgrammeActions();
   const { createItem } = useActionItemMutations();
-  const today = getToday(timeZone);
+  const today = useToday();
   const [uncheckedIds, setUncheckedIds] = useState<string[]>([]);
   const [sustained, setSustained] = useState<Calling[] | null>(null);
   const [assigneeId, setAssigneeId] = useState(member.id);

@@ -37,17 +37,20 @@ export function HymnImportSheet({ onClose }: { onClose: () => void }): ReactElem
 
   if (importHymns.data) {
     const { addedCount, updatedCount, unchangedCount, skippedCount, skippedLines } = importHymns.data;
+    const summary = [
+      t('sacrament.import.added', { count: addedCount }),
+      updatedCount > 0 && t('sacrament.import.updated', { count: updatedCount }),
+      unchangedCount > 0 && t('sacrament.import.unchanged', { count: unchangedCount }),
+    ]
+      .filter(Boolean)
+      .join('\n');
     return (
       <Sheet
         title={t('sacrament.import.title')}
         onClose={onClose}
         footer={<Button label={t('common.done')} onPress={onClose} />}
       >
-        <Notice
-          tint="success"
-          title={t('sacrament.import.added', { count: addedCount })}
-          message={t('sacrament.import.others', { updatedCount, unchangedCount })}
-        />
+        <Notice tint="success" message={summary} />
         {skippedCount > 0 && (
           <Section title={t('sacrament.import.skipped', { count: skippedCount })} tint="warning">
             <RowGroup>

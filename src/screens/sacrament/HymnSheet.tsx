@@ -48,7 +48,11 @@ export function HymnSheet({ hymn, onClose }: HymnSheetProps): ReactElement {
   return (
     <Sheet
       title={t(hymn ? 'sacrament.hymns.edit' : 'sacrament.hymns.add')}
-      hasUnsavedChanges={title !== (hymn?.title ?? '') || number !== (hymn?.number ?? null)}
+      hasUnsavedChanges={
+        title !== (hymn?.title ?? '') ||
+        number !== (hymn?.number ?? null) ||
+        isSacramentHymn !== (hymn?.isSacramentHymn ?? false)
+      }
       onClose={onClose}
       footer={<Button label={t('common.save')} onPress={saveHymn} />}
     >

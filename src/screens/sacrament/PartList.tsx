@@ -129,6 +129,7 @@ export function PartList({ programme }: { programme: Programme }): ReactElement 
             })),
             {
               label: t('sacrament.programme.otherItem'),
+              subtitle: t('sacrament.programme.otherItemHint'),
               icon: 'create-outline',
               isDisabled: !agenda,
               onPress: () => setSheet({ type: 'item' }),

@@ -104,10 +104,11 @@ export function PartSheet({ part, onSave, onRemove, onClose }: PartSheetProps): 
           onChangeText={(notes) => addChanges({ notes })}
         />
         <NumberStepper
-          label={t('sacrament.part.minutes')}
+          label={t('agenda.item.minutes')}
           min={ITEM_MINUTES.min}
           max={ITEM_MINUTES.max}
           value={values.minutes}
+          formatValue={(count) => t('common.minuteCount', { count })}
           onChange={(minutes) => addChanges({ minutes })}
         />
       </FormGroup>

@@ -20,9 +20,10 @@ import { useHymns } from '../../lib/api/hymns';
 import { useCurrentMember } from '../../lib/api/me';
 import { useParticipation, useProgrammes } from '../../lib/api/programmes';
 import { useSeriesList } from '../../lib/api/series';
-import { groupByKey } from '../../lib/callings/roster';
-import { listWardBusiness } from '../../lib/callings/wardBusiness';
-import { formatInstant, getToday } from '../../lib/dates';
+import { groupByKey } from '../../lib/groupByKey';
+import { hasUnconfirmedBusiness } from '../../lib/callings/wardBusiness';
+import { formatInstant } from '../../lib/dates';
+import { useToday } from '../../lib/useToday';
 import { listPlannerDays, type PlannerDay } from '../../lib/sacrament/planner';
 import { getProgrammeDate, type Programme } from '../../lib/sacrament/programme';
 import type { ScreenProps } from '../../navigation/types';
@@ -35,6 +36,7 @@ const MAX_WEEK_COUNT = 52;
 export function PlannerScreen({ navigation }: ScreenProps<'SacramentPlanner'>): ReactElement {
   const { t } = useTranslation();
   const { isLeader, isAdmin, timeZone } = useCurrentMember();
+  const today = useToday();
   const query = useProgrammes();
   const seriesQuery = useSeriesList();
   const callings = useCallings().data ?? [];
@@ -87,7 +89,6 @@ export function PlannerScreen({ navigation }: ScreenProps<'SacramentPlanner'>): 
     );
   }
 
-  const today = getToday(timeZone);
   const programmes = query.data.filter((programme) => programme.seriesId === series.id);
   const months = groupByKey(listPlannerDays(programmes, today, weekCount, timeZone), ({ date }) =>
     dayjs.utc(date).format('MMMM YYYY'),
@@ -95,8 +96,7 @@ export function PlannerScreen({ navigation }: ScreenProps<'SacramentPlanner'>): 
   const unconfirmed = programmes.findLast((programme) => {
     const date = getProgrammeDate(programme, timeZone);
     if (date >= today || programme.kind === 'noMeeting') return false;
-    const business = listWardBusiness(callings, programme.meetingId, date);
-    return business.length > 0 && business.every(({ isAnnounced }) => !isAnnounced);
+    return hasUnconfirmedBusiness(callings, programme.meetingId, date);
   });
 
   const openProgramme = ({ meetingId }: Programme) => navigation.navigate('Programme', { meetingId });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, ListRow, Notice, Pill, RowGroup, Section, Skeleton, Text } from '../../components';
 import { useCurrentMember } from '../../lib/api/me';
 import { useProgramme } from '../../lib/api/programmes';
-import { getToday } from '../../lib/dates';
+import { useToday } from '../../lib/useToday';
 import { getProgrammeDate, hasStarted, type Programme } from '../../lib/sacrament/programme';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ConfirmBusinessSheet } from './ConfirmBusinessSheet';
@@ -25,6 +25,7 @@ function BusinessSection({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isLeader, organization, timeZone } = useCurrentMember();
+  const today = useToday();
   const query = useWardBusiness(programme);
   const [isConfirming, setIsConfirming] = useState(false);
   const items = query.data;
@@ -52,7 +53,7 @@ function BusinessSection({
   }
 
   const pendingItems = items.filter(({ isAnnounced }) => !isAnnounced);
-  const isHeld = hasStarted(programme) || getProgrammeDate(programme, timeZone) <= getToday(timeZone);
+  const isHeld = hasStarted(programme) || getProgrammeDate(programme, timeZone) <= today;
   return (
     <Section
       title={title}
@@ -78,7 +79,6 @@ function BusinessSection({
       {isLeader && isHeld && pendingItems.length > 0 && (
         <Button
           label={t('sacrament.business.confirm')}
-          icon="checkmark-done-outline"
           variant="secondary"
           onPress={() => setIsConfirming(true)}
         />

@@ -31,10 +31,9 @@ export function formatUsage(
   usage: { lastDate: string | null; nextDate: string | null } | undefined,
 ): string {
   const { lastDate, nextDate } = usage ?? {};
+  if (!lastDate && !nextDate) return i18n.t(`sacrament.usage.${activity}.never`);
   return [
-    lastDate
-      ? i18n.t(`sacrament.usage.${activity}.last`, { date: formatDate(lastDate, 'date') })
-      : i18n.t(`sacrament.usage.${activity}.never`),
+    lastDate && i18n.t(`sacrament.usage.${activity}.last`, { date: formatDate(lastDate, 'date') }),
     nextDate && i18n.t('sacrament.usage.next', { date: formatDate(nextDate, 'shortDate') }),
   ]
     .filter(Boolean)
