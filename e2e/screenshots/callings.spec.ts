@@ -1,4 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
+import { createApi } from '../support/devApi';
 import { expect, test } from '../support/fixtures';
+import { LONG_NAME, LONG_TITLE } from '../support/longText';
 import { captureLoadStates, captureScreen } from '../support/screenshots';
 
 test('calling list', async ({ openApp, sampleWard }) => {
@@ -52,4 +56,22 @@ test('position and editor', async ({ openApp, sampleWard }) => {
   await captureScreen(page, 'calling-editor-serving');
   await page.getByRole('button', { name: /^Person/ }).click();
   await captureScreen(page, 'calling-editor-person', ['dark', 'light']);
+});
+
+test('long names and titles', async ({ openApp, ward }) => {
+  await createApi(ward.people.bishop).call('POST /callings', {
+    body: {
+      id: randomUUID(),
+      unit: 'Temple and Family History Committee',
+      position: LONG_TITLE,
+      memberName: LONG_NAME,
+      sustainedAt: '2020-01-05',
+    },
+  });
+  const page = await openApp(ward.people.councilMember, '/callings');
+  await page.getByRole('searchbox').fill('Villalobos');
+  await expect(page.getByText(LONG_NAME)).toBeVisible();
+  await captureScreen(page, 'callings-long-name');
+  await page.getByText(LONG_NAME).click();
+  await captureScreen(page, 'calling-long-name');
 });

@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import type { Locator, Page } from '@playwright/test';
 
+import { createApi } from '../support/devApi';
+import { LONG_NAME, LONG_TITLE } from '../support/longText';
 import { expect, test } from '../support/fixtures';
-import { createMeetingInReview, findSampleMeeting, getEntryCard } from '../support/minutes';
+import { approveMinutes, createMeetingInReview, findSampleMeeting, getEntryCard } from '../support/minutes';
 import { startLiveMeeting } from '../support/recording';
 import { captureLoadStates, captureScreen } from '../support/screenshots';
 
@@ -124,4 +127,34 @@ test('transcript of an unrecorded meeting', async ({ openApp, ward }) => {
   );
   await expect(page.getByText('No transcript')).toBeVisible();
   await captureScreen(page, 'transcript-empty');
+});
+
+test('long names and titles', async ({ openApp, ward }) => {
+  const api = createApi(ward.people.bishop);
+  const { id: assigneeId } = await api.call('POST /members', {
+    body: { id: randomUUID(), displayName: LONG_NAME },
+  });
+  const meetingId = await createMeetingInReview(ward, [
+    {
+      kind: 'actionItem',
+      text: `${LONG_TITLE}: https://example.org/${'signup'.repeat(8)}`,
+      assigneeId,
+      dueDate: '2099-03-05',
+    },
+  ]);
+  await api.call('PATCH /meetings/{meeting_id}', {
+    path: { meeting_id: meetingId },
+    body: { title: LONG_TITLE },
+  });
+  const page = await openApp(ward.people.bishop, `/meetings/${meetingId}/review`);
+  await getEntryCard(page, /^Summary:/)
+    .getByRole('button', { name: 'Accept' })
+    .click();
+  await captureFrom(getHeading(page, LONG_TITLE), 'review-long-title');
+  await captureFrom(getHeading(page, 'Suggested action items'), 'review-long-name');
+  await getEntryCard(page, /^Action item:/)
+    .getByRole('button', { name: 'Accept' })
+    .click();
+  await approveMinutes(page);
+  await captureFrom(getHeading(page, 'By agenda item'), 'minutes-long-name');
 });

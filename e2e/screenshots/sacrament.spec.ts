@@ -5,10 +5,11 @@ import type { Page } from '@playwright/test';
 import { shareProgramme } from '../support/callings';
 import { createApi } from '../support/devApi';
 import { expect, test } from '../support/fixtures';
+import { LONG_NAME } from '../support/longText';
 import { captureLoadStates, captureScreen } from '../support/screenshots';
 
 const LONG_NAMES = [
-  'Maria de los Ángeles Fernández-Villalobos y Santamaría de la Concepción',
+  LONG_NAME,
   'Александра Константиновна Преображенская',
   '王小明 (山田 太郎)',
   'عبد الرحمن بن خالد',
