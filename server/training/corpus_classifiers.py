@@ -13,7 +13,8 @@ from councilbook.drafting.corpus_features import (
 )
 from councilbook.drafting.linear_model import FeatureRow, LinearModel, Scores, build_matrix
 from councilbook.drafting.peaks import find_peaks
-from councilbook.drafting.scoring import CORPUS_KINDS, OutcomeKind
+from councilbook.drafting.rules import OutcomeKind
+from councilbook.drafting.scoring import CORPUS_KINDS
 from councilbook.drafting.spans import find_span
 from councilbook.drafting.transcript import Thread
 from training.evaluation import Evaluation

@@ -10,7 +10,8 @@ from councilbook.drafting.council_features import extract_council_rows
 from councilbook.drafting.linear_model import FeatureRow, LinearModel, Scores, build_matrix
 from councilbook.drafting.links import extend_thread, extract_link_rows
 from councilbook.drafting.pipeline import draft_outcomes
-from councilbook.drafting.scoring import CORPUS_KINDS, OUTCOME_KINDS, OutcomeKind, apply_rules
+from councilbook.drafting.rules import OUTCOME_KINDS, OutcomeKind, apply_rules
+from councilbook.drafting.scoring import CORPUS_KINDS
 from councilbook.drafting.transcript import Thread
 from training.corpus_classifiers import ScoresByOutput, label_examples
 from training.degradation import DEGRADATION_BY_NAME, degrade_meeting

@@ -20,7 +20,7 @@ def test_carried_motion_takes_its_words_from_the_motion() -> None:
         "1: All in favor? The motion carries.",
     )
 
-    assert list_texts(entries) == ["We accept the roofing bid"]
+    assert list_texts(entries) == ["Accept the roofing bid"]
 
 
 def test_reversed_decision_is_replaced() -> None:
@@ -32,7 +32,7 @@ def test_reversed_decision_is_replaced() -> None:
         "1: Then scratch the lake. We'll hold the picnic at the school.",
     )
 
-    assert list_texts(entries) == ["We'll hold the picnic at the school"]
+    assert list_texts(entries) == ["Hold the picnic at the school"]
 
 
 def test_decision_about_it_is_prefixed_with_the_agenda_title() -> None:
@@ -51,6 +51,9 @@ def test_decision_about_it_is_prefixed_with_the_agenda_title() -> None:
     [
         pytest.param(["2: What if we rented a bounce house?", "1: No, that's too expensive."], id="declined"),
         pytest.param(["1: Okay, let's get started."], id="procedure"),
+        pytest.param(["1: It's ten after, let's get going."], id="opening"),
+        pytest.param(["2: He needs rides to therapy.", "2: Tuesdays and Thursdays, I think."], id="guess"),
+        pytest.param(["2: I move that we replace the roof.", "1: The motion fails."], id="failed motion"),
         pytest.param(["1: Let's table the budget until next month."], id="deferred"),
     ],
 )

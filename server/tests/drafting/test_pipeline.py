@@ -68,7 +68,7 @@ def test_recognizer_loop_gives_only_a_summary() -> None:
 def test_summary_follows_the_discussed_agenda_items() -> None:
     (summary,) = draft_kind("summary", *LINES, agenda=AGENDA)
 
-    assert summary.text == "The meeting covered Ward dinner and Youth camp. 1 assignment was made."
+    assert summary.text == "The meeting covered Ward dinner and Youth camp. One assignment was given."
 
 
 def test_each_discussed_item_has_a_topic() -> None:

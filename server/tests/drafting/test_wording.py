@@ -1,6 +1,6 @@
 import pytest
 
-from councilbook.drafting.imperatives import extract_task
+from councilbook.drafting.imperatives import find_task
 from councilbook.drafting.people import Roster
 from councilbook.drafting.resolutions import extract_resolution
 from councilbook.drafting.spelling import restore_spelling
@@ -24,11 +24,18 @@ def test_clean_speech_removes_fillers_and_repetitions() -> None:
     ],
 )
 def test_task_is_worded_as_an_imperative(text: str, expected: str) -> None:
-    assert extract_task(text) == expected
+    assert find_task(text) == expected
 
 
 @pytest.mark.parametrize(
-    "text", ["If it rains, we'll eat lunch indoors", "We'll hold the dance, but only for adults"]
+    "text", ["I wasn't thinking of the screen.", "Do you have a truck?", "I'll admit it."]
+)
+def test_remark_has_no_task(text: str) -> None:
+    assert find_task(text) is None
+
+
+@pytest.mark.parametrize(
+    "text", ["If it rains, we'll eat lunch indoors", "Hold the dance, but only for adults"]
 )
 def test_decision_keeps_its_condition(text: str) -> None:
     assert extract_resolution(text) == text

@@ -4,6 +4,7 @@ from collections import Counter, defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass
 
+from councilbook.drafting.chair import identify_chair
 from councilbook.drafting.cues import Cue
 from councilbook.drafting.people import Mention
 from councilbook.drafting.sentences import Sentence
@@ -69,6 +70,7 @@ def list_addressed_names(sentence: Sentence) -> list[str]:
 
 def is_task_subject(sentence: Sentence, mention: Mention) -> bool:
     words_before, words_after = split_around(sentence, mention)
+    words_before = words_before[:-1] if words_before[-1:] == ["the"] else words_before
     is_delegate = words_before[-1:] in (["ask"], ["assign"], ["need"]) and words_after[:1] == ["to"]
     is_object = bool(words_before) and words_before[-1] in OBJECT_MARKERS and not is_delegate
     return not is_thanked(sentence, mention) and (is_addressed(sentence, mention) or not is_object)
@@ -105,9 +107,9 @@ def generate_speaker_evidence(transcript: Transcript) -> Iterator[SpeakerEvidenc
 
 
 class AssigneeResolver:
-    def __init__(self, transcript: Transcript, attendee_names: frozenset[str]) -> None:
+    def __init__(self, transcript: Transcript) -> None:
         self._transcript = transcript
-        self._attendee_names = attendee_names
+        self._attendee_names = {attendee.name for attendee in transcript.attendees}
         self._evidence_by_speaker: dict[str, list[SpeakerEvidence]] = defaultdict(list)
         for evidence in generate_speaker_evidence(transcript):
             self._evidence_by_speaker[evidence.speaker].append(evidence)
@@ -124,9 +126,18 @@ class AssigneeResolver:
 
     def _find_in_exchange(self, thread: Thread) -> str | None:
         requests = [item for item in thread.sentences if not is_own_commitment(item)]
+        commitment = next(filter(is_own_commitment, reversed(thread.sentences)), None)
+        if commitment and (thanked_name := self._find_thanked_name(commitment)):
+            return thanked_name
+        if commitment:
+            requests = [
+                item
+                for item in requests
+                if item.index < commitment.index or item.has_cue(Cue.REQUEST, Cue.ASSIGNMENT)
+            ]
         if asked_name := next(filter(None, map(self._find_asked_name, reversed(requests))), None):
             return asked_name
-        if commitment := next(filter(is_own_commitment, reversed(thread.sentences)), None):
+        if commitment:
             return self._identify_speaker(commitment)
         for reply in self._transcript.list_after(requests[0], MAX_REPLY_DISTANCE):
             if reply.speaker != requests[0].speaker and reply.has_cue(Cue.ACCEPTANCE, Cue.VOLUNTEERING):
@@ -157,7 +168,8 @@ class AssigneeResolver:
             if item.speaker != sentence.speaker
         ]
         for reply in replies[:2]:
-            names = list_addressed_names(reply)
+            thanked_names = [item.name for item in reply.mentions if item.name and is_thanked(reply, item)]
+            names = list_addressed_names(reply) or thanked_names
             if names and reply.has_cue(Cue.THANKS, Cue.AGREEMENT) and not reply.has_cue(Cue.REQUEST):
                 return names[0]
             if reply.stems:
@@ -177,4 +189,4 @@ class AssigneeResolver:
         for name, count in counts.most_common(1):
             if count >= MIN_DISTANT_EVIDENCE_COUNT and 2 * count > counts.total():
                 return name
-        return None
+        return identify_chair(self._transcript, sentence.speaker)

@@ -1,9 +1,9 @@
 """The features of the council classifier: cues, wording and place in the conversation."""
 
-from collections import Counter
-from collections.abc import Iterator, Mapping, Sequence
+from collections.abc import Iterator, Mapping
 from itertools import combinations, pairwise
 
+from councilbook.drafting.chair import find_chair
 from councilbook.drafting.cues import Cue
 from councilbook.drafting.linear_model import FeatureRow, Scores
 from councilbook.drafting.sentences import Sentence
@@ -27,14 +27,6 @@ def list_wording_terms(sentence: Sentence) -> Iterator[str]:
     yield from words
     yield from (" ".join(pair) for pair in pairwise(classes))
     yield from (" ".join(classes[index : index + 3]) for index in range(len(classes) - 2))
-
-
-def find_chair(sentences: Sequence[Sentence]) -> str:
-    """Return the speaker who takes the most turns."""
-    turn_counts = Counter(
-        after.speaker for before, after in pairwise(sentences) if before.speaker != after.speaker
-    )
-    return max(turn_counts, key=lambda speaker: turn_counts[speaker], default=sentences[0].speaker)
 
 
 def list_context_terms(transcript: Transcript, sentence: Sentence) -> Iterator[str]:

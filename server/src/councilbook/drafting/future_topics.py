@@ -2,100 +2,147 @@
 
 import re
 
+from councilbook.drafting.assignees import remove_addressed_names
 from councilbook.drafting.cues import Cue
 from councilbook.drafting.cues.fragments import LATER, MONTH
 from councilbook.drafting.linear_model import Scores
+from councilbook.drafting.noun_phrases import match_noun_phrase
+from councilbook.drafting.pronouns import generate_topic_phrases, list_context
 from councilbook.drafting.sentences import Sentence
 from councilbook.drafting.transcript import Thread, Transcript
-from councilbook.drafting.vocabulary import MONTHS, parse_words
-from councilbook.drafting.wording import clean_speech, drop_trailing_clause
+from councilbook.drafting.wording import (
+    capitalize_first,
+    clean_speech,
+    compile_pattern,
+    has_unresolved_pronoun,
+)
 from councilbook.drafting.words import compute_overlap, extract_content_stems, join_alternatives
 
 MAX_ANTECEDENT_DISTANCE = 5
-DEFERRAL_STEMS = extract_content_stems("""
-    table tabled defer postpone park shelve revisit circle wait talk discuss save hold leave push bring pick
-    carry decide goes plan month months add agenda meeting council time later future quarter real first top
-    item conversation discussion wanted half hour minutes devote figure start sit suggest promise proper
-    main bigger topic remind soon love raise january february march april june july august september october
-    november december holidays weren't
+MAX_MENTION_DISTANCE = 3
+MAX_STATEMENT_WORD_COUNT = 10
+MAX_SUBJECT_OVERLAP = 0.5
+POSTPONING_CUES = (Cue.DEFERRAL, Cue.POSTPONED_DISCUSSION, Cue.UNREACHED_ITEM, Cue.LATER_MEETING, Cue.DAY)
+DEFERRAL_STEMS = extract_content_stems(f"""
+    agenda meeting council time later future quarter real first top item conversation discussion question
+    minutes months proper main bigger topic list sense half hour idea problem rest {MONTH}
 """)
-# These belong to the occasion in "next meeting", and to the subject in "teacher council".
-MEETING_STEMS = extract_content_stems("meeting council")
-CONNECTORS = parse_words("the a an our of and for to")
-PARTICLES = parse_words("out up")
-EDGE_CONNECTORS = re.compile(r"^(?:(?:of|and|for|to) )+|(?: (?:the|a|an|our|of|and|for|to))+$")
-BACK_REFERENCE = re.compile(r"\b(?:it|that|this)\b")
-SUBJECT_INTRODUCTION = re.compile(r"\b(?:about|over|discuss|to|had|table|need) $")
 OCCASIONS = rf"""
-    {LATER}, next week, (?:(?<=in )|(?<=until )){MONTH},
+    {LATER}, next week, (?:(?<=in )|(?<=until )|(?<=for )){MONTH},
     (?:(?<=in the )|(?<=until the ))(?:spring|summer|fall|winter), after the \w+
 """
-OCCASION = re.compile(rf"\b{join_alternatives(OCCASIONS)}\b", re.IGNORECASE)
+OCCASION = compile_pattern(rf"\b{join_alternatives(OCCASIONS)}\b")
+MONTH_NAME = compile_pattern(rf"\b{MONTH}")
+# Verbs whose object is a subject of discussion wherever they occur.
+DISCUSSION_VERBS = """
+    (?:talk|speak|think|ask|asked|know) about, discuss, go over,
+    (?:n't|not|never|we'll|not going to) (?:get|got) (?:to|into), bring up, take up, look at,
+    (?:come|circle) back to, turn to, revisit, table, postpone, defer, (?:what|how) about, consider, cover,
+    decide on, figure out, plan(?= the| an?| our), start (?:on|with), question of,
+    (?:had|have)(?= .* (?:down|on (?:here|the|my|our)))
+"""
+# Verbs whose object is the subject only in the sentence that postpones it.
+POSTPONING_VERBS = "save, push, put, hold, leave, park, shelve, move, carry, keep, do, make, meeting to"
+DISCUSSION_OBJECT = compile_pattern(rf"(?:\b|(?=n't)){join_alternatives(DISCUSSION_VERBS)} ")
+POSTPONED_OBJECT = compile_pattern(rf"\b{join_alternatives(POSTPONING_VERBS)} ")
+POSTPONED_SUBJECT = compile_pattern(
+    r"(?P<subject>[^,]+?) (?:can (?:wait|keep|hold)|will (?:have to|keep)|we(?:'ll| can)"
+    r"|is (?:postponed|tabled|deferred|for|an?))\b"
+)
+OPEN_QUESTION = compile_pattern(r"\b(?:(?:do|did) we (?:want|need) to|(?:should|shall|can|could) we) ([^,]+)")
+PHRASE_LINK = re.compile(r" (?:of|for|about|and)? ?")
+ARTICLE = compile_pattern(r"\b(?:the|an?) |^that ")
+LEADING_WORDS = compile_pattern(r"^(?:.*, )?(?:and |also )*")
 
 
-def get_subject_stems(sentence: Sentence) -> frozenset[str]:
-    return sentence.stems - DEFERRAL_STEMS
+def match_subject(text: str) -> str | None:
+    """Return the noun phrase that starts `text`, with its complement: "rides for girls camp"."""
+    text = OCCASION.sub(",", text)
+    subject = match_noun_phrase(text)
+    if subject and (link := PHRASE_LINK.match(text, len(subject))):
+        complement = match_noun_phrase(text[link.end() :])
+        subject += link[0] + complement if extract_content_stems(complement) - DEFERRAL_STEMS else ""
+    return subject if extract_content_stems(subject) - DEFERRAL_STEMS else None
 
 
-def names_own_subject(deferral: Sentence) -> bool:
-    """Return whether `deferral` says what it postpones: "table the budget", but not "table that"."""
-    text = clean_speech(deferral.text).lower()
-    subject = extract_subject(deferral.text).lower()
-    if not extract_content_stems(subject) - DEFERRAL_STEMS:
-        return False
-    lead_up = text.partition(subject)[0]
-    is_introduced = SUBJECT_INTRODUCTION.search(lead_up) if lead_up else " " in subject
-    return bool(is_introduced) or not BACK_REFERENCE.search(text)
+def find_object(verb_pattern: re.Pattern[str], text: str) -> str | None:
+    subjects = (match_subject(text[match.end() :]) for match in verb_pattern.finditer(text))
+    return next(filter(None, subjects), None)
 
 
-def find_raised_subject(transcript: Transcript, deferral: Sentence) -> Sentence | None:
-    """Return the sentence that raised the postponed subject, which is usually another speaker's."""
-    earlier = [
-        item for item in transcript.list_before(deferral, MAX_ANTECEDENT_DISTANCE) if get_subject_stems(item)
-    ]
+def find_own_subject(deferral: Sentence) -> str | None:
+    """Return what `deferral` postpones, if it says so: "table the budget", but not "table that"."""
+    text = clean_speech(remove_addressed_names(deferral))
+    *earlier_clauses, _ = text.split(", ")
+    waiting = POSTPONED_SUBJECT.match(text)
+    return (
+        find_object(DISCUSSION_OBJECT, text)
+        or find_object(POSTPONED_OBJECT, text)
+        or (match_subject(waiting["subject"]) if waiting and not deferral.has_cue(Cue.IMPERATIVE) else None)
+        or next(filter(None, map(match_subject, generate_topic_phrases(", ".join(earlier_clauses)))), None)
+    )
 
-    def rate_candidate(candidate: Sentence) -> float:
-        is_raised = candidate.is_question or candidate.has_cue(Cue.PROPOSAL, Cue.NEED)
-        return (
-            is_raised + 2 * (candidate.speaker != deferral.speaker) - 0.4 * (deferral.index - candidate.index)
-        )
 
-    return max(earlier, key=rate_candidate, default=None)
+def find_raised_subject(sentence: Sentence) -> str | None:
+    """Return the subject that `sentence` explicitly puts before the meeting."""
+    text = clean_speech(remove_addressed_names(sentence))
+    if subject := find_object(DISCUSSION_OBJECT, text):
+        return subject
+    if (question := OPEN_QUESTION.search(text)) and len(extract_content_stems(question[1])) >= 2:
+        return f"whether to {question[1]}"
+    fragment = LEADING_WORDS.sub("", text)
+    return fragment if sentence.is_question and match_subject(fragment) == fragment else None
+
+
+def find_mentioned_subject(sentence: Sentence) -> str | None:
+    """Return what `sentence` asks or reports about, or all of a short statement that stands alone."""
+    text = clean_speech(remove_addressed_names(sentence))
+    phrases = [text[match.start() :] for match in ARTICLE.finditer(text)]
+    phrases += generate_topic_phrases(text)
+    if subject := next(filter(None, map(match_subject, phrases)), None):
+        return subject
+    is_standalone = len(sentence.stems) >= 2 and not has_unresolved_pronoun(text)
+    return text if is_standalone and len(sentence.words) <= MAX_STATEMENT_WORD_COUNT else None
+
+
+def find_subject(transcript: Transcript, deferral: Sentence) -> tuple[str, Sentence] | None:
+    """Return the postponed subject and the sentence that names it, trying the most explicit wording first."""
+    if subject := find_own_subject(deferral):
+        return subject, deferral
+    earlier: list[Sentence] = []
+    for sentence in list_context(transcript, deferral, MAX_ANTECEDENT_DISTANCE)[1:]:
+        if sentence.has_cue(Cue.THANKS, Cue.TASK_PLEDGE):
+            break
+        earlier.append(sentence)
+    other_speakers = [item for item in earlier[:MAX_MENTION_DISTANCE] if item.speaker != deferral.speaker]
+    for find, sentences in ((find_raised_subject, earlier), (find_mentioned_subject, other_speakers[:2])):
+        for sentence in sentences:
+            if subject := find(sentence):
+                return subject, sentence
+    section = transcript.find_section(deferral)
+    is_whole_item = deferral.index - section.sentences[0].index <= len(earlier) and not any(
+        item.has_cue(Cue.GROUP_PLAN, Cue.NEED) for item in earlier
+    )
+    return (section.subject, deferral) if section.subject and is_whole_item else None
 
 
 def collect_future_topics(transcript: Transcript, scores: Scores) -> list[Thread]:
     threads: list[Thread] = []
+    known_stems: list[frozenset[str]] = []
     for sentence in transcript.sentences:
-        if scores[sentence.index] <= 0:
-            continue
-        antecedent = None if names_own_subject(sentence) else find_raised_subject(transcript, sentence)
-        stems = get_subject_stems(antecedent or sentence)
-        if stems and all(compute_overlap(stems, thread.stems) < 0.5 for thread in threads):
-            threads.append(Thread([sentence], antecedent=antecedent))
+        is_selected = scores[sentence.index] > 0 and sentence.has_cue(*POSTPONING_CUES)
+        if is_selected and (found := find_subject(transcript, sentence)):
+            stems = extract_content_stems(found[0])
+            if all(compute_overlap(stems, other) <= MAX_SUBJECT_OVERLAP for other in known_stems):
+                threads.append(Thread([sentence], antecedent=found[1]))
+                known_stems.append(stems)
     return threads
 
 
-def extract_subject(text: str) -> str:
-    """Return the longest run of words in `text` that is not about postponing, such as "the youth budget"."""
-    runs: list[list[str]] = [[]]
-    for word in OCCASION.sub(",", clean_speech(text)).split():
-        bare_word = word.strip(",.?!")
-        is_subject = bool(extract_content_stems(bare_word) - (DEFERRAL_STEMS - MEETING_STEMS))
-        if is_subject or bare_word.lower() in CONNECTORS or (runs[-1] and bare_word in PARTICLES):
-            runs[-1].append(bare_word)
-        if bare_word != word or runs[-1][-1:] != [bare_word]:
-            runs.append([])
-    longest_run = max(reversed(runs), key=lambda run: len(extract_content_stems(" ".join(run))))
-    return EDGE_CONNECTORS.sub("", " ".join(longest_run))
-
-
-def word_future_topic(thread: Thread) -> str:
+def word_future_topic(transcript: Transcript, deferral: Sentence) -> str | None:
     """Return the subject and, where one was named, the occasion: "the youth budget (next meeting)"."""
-    deferral = thread.sentences[0]
-    subject = extract_subject((thread.antecedent or deferral).text)
-    if thread.antecedent and not thread.antecedent.is_question and len(extract_content_stems(subject)) < 2:
-        subject = drop_trailing_clause(clean_speech(thread.antecedent.text))
+    found = find_subject(transcript, deferral)
     occasion = OCCASION.search(clean_speech(deferral.text).lower())
-    if occasion is None or not subject or occasion[0] in subject.lower():
-        return subject
-    return f"{subject} ({' '.join(word.title() if word in MONTHS else word for word in occasion[0].split())})"
+    if found is None or occasion is None:
+        return found[0] if found else None
+    return f"{found[0]} ({MONTH_NAME.sub(lambda month: capitalize_first(month[0]), occasion[0])})"

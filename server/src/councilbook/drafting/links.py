@@ -8,7 +8,7 @@ from councilbook.drafting.cues import Cue
 from councilbook.drafting.imperatives import extract_task
 from councilbook.drafting.linear_model import FeatureRow
 from councilbook.drafting.references import VERB_STEMS, extract_task_stems, get_subject_stems, is_vague
-from councilbook.drafting.scoring import OutcomeKind
+from councilbook.drafting.rules import OutcomeKind
 from councilbook.drafting.sentences import Sentence
 from councilbook.drafting.transcript import Thread, Transcript
 from councilbook.drafting.wording import has_unresolved_pronoun

@@ -11,6 +11,7 @@ MAX_PRAYER_SEC = 150.0
 MAX_RECAP_SEC = 150.0
 # Earlier in a meeting, "let's review the assignments" is about the previous meeting's.
 MIN_RECAP_POSITION = 0.65
+MIN_LISTED_OWNER_COUNT = 3
 RECAP_TITLE = compile_phrases(
     "recap, wrap.?up, summary, ^assignments, review (?:of )?assignments, ^action items"
 )
@@ -41,6 +42,19 @@ def find_prayer_indexes(sentences: Sequence[Sentence]) -> frozenset[int]:
     return frozenset(indexes)
 
 
+def starts_owner_list(sentences: Sequence[Sentence], first: Sentence) -> bool:
+    """Return whether one speaker, from `first` on, names a different owner in each of several statements."""
+    statements = sentences[first.index : first.index + MIN_LISTED_OWNER_COUNT]
+    names = {
+        item.mentions[0].name
+        for item in statements
+        if item.mentions
+        and item.speaker == first.speaker
+        and not (item.is_question or item.has_cue(Cue.REQUEST, Cue.THANKS, Cue.PAST))
+    }
+    return len(names) == MIN_LISTED_OWNER_COUNT
+
+
 def find_recap_indexes(sentences: Sequence[Sentence], sections: Sequence[Section]) -> frozenset[int]:
     """Return the indexes that follow a late call, or agenda item, to read the assignments back."""
     section_starts = {
@@ -50,7 +64,7 @@ def find_recap_indexes(sentences: Sequence[Sentence], sections: Sequence[Section
     }
     indexes: set[int] = set()
     for first in sentences[int(len(sentences) * MIN_RECAP_POSITION) :]:
-        if first.has_cue(Cue.RECAP) or first.index in section_starts:
+        if first.has_cue(Cue.RECAP) or first.index in section_starts or starts_owner_list(sentences, first):
             for sentence in sentences[first.index :]:
                 if sentence.start_sec - first.start_sec > MAX_RECAP_SEC:
                     break

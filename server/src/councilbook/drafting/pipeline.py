@@ -7,9 +7,9 @@ from councilbook.drafting.future_topics import collect_future_topics
 from councilbook.drafting.marks import attach_tapped_marks, remove_typed_threads
 from councilbook.drafting.peaks import collect_peaks
 from councilbook.drafting.references import get_thread_stems
+from councilbook.drafting.rules import ScoresByKind
 from councilbook.drafting.schemas import DraftedEntry, MarkKind, MeetingInput
 from councilbook.drafting.scoring import (
-    ScoresByKind,
     is_council_meeting,
     score_council_sentences,
     score_general_sentences,
@@ -47,7 +47,7 @@ def draft_outcomes(meeting: MeetingInput, transcript: Transcript, scores: Scores
         *(writer.write_action_item(thread, scores["actionItem"]) for thread in collect_threads("actionItem")),
         *(writer.write_future_topic(thread, scores["futureTopic"]) for thread in future_topics),
     ]
-    return remove_repeated_entries(sorted(entries, key=lambda entry: entry.start_sec))
+    return remove_repeated_entries(sorted(filter(None, entries), key=lambda entry: entry.start_sec))
 
 
 def draft_minutes(meeting: MeetingInput) -> list[DraftedEntry]:

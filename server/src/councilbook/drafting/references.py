@@ -12,7 +12,7 @@ from councilbook.drafting.wording import has_unresolved_pronoun
 from councilbook.drafting.words import extract_content_stems, select_content_stems, stem_word
 
 MAX_ANTECEDENT_DISTANCE = 6
-MAX_PROPOSAL_DISTANCE = 8
+MAX_PROPOSAL_DISTANCE = 12
 PLURAL_PRONOUNS = parse_words("them those they these")
 DETERMINERS = parse_words("the a an")
 VERB_STEMS = select_content_stems(TASK_VERBS)
@@ -20,7 +20,7 @@ LIGHT_VERB_STEMS = select_content_stems(LIGHT_VERBS)
 FORMULA_STEMS = extract_content_stems("""
     agreed approved carried carries decided decision final hearing none motion official passes plan settled
     settles sold unanimous ordered lock feels sounds works scratch strike forget change reverse undo scrap
-    happy glad problem ready easy absolutely
+    recommendation adopted ayes stand wonderful happy glad problem ready easy absolutely
 """)
 
 
@@ -80,10 +80,13 @@ def find_antecedent(
 
 
 def find_proposal(transcript: Transcript, sentence: Sentence) -> Sentence | None:
-    """Return what "let's do that" in `sentence` agrees to."""
-    earlier = [
-        item for item in transcript.list_before(sentence, MAX_PROPOSAL_DISTANCE) if get_subject_stems(item)
-    ]
-    statements = [item for item in earlier if not item.has_cue(Cue.CONSENSUS_CHECK, Cue.AGREEMENT)]
-    proposals = [item for item in statements if item.has_cue(Cue.PROPOSAL, Cue.RESOLUTION)]
+    """Return what "let's do that" in `sentence` agrees to, passing over a motion that failed."""
+    statements = []
+    is_failed = False
+    for item in transcript.list_before(sentence, MAX_PROPOSAL_DISTANCE):
+        if is_failed or item.has_cue(Cue.FAILED_VOTE):
+            is_failed = not item.has_cue(Cue.MOTION)
+        elif get_subject_stems(item) and not item.has_cue(Cue.CONSENSUS_CHECK, Cue.AGREEMENT):
+            statements.append(item)
+    proposals = [item for item in statements if item.has_cue(Cue.PROPOSAL, Cue.RESOLUTION, Cue.MOTION)]
     return next(iter(proposals or statements), None)

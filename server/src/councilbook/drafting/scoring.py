@@ -1,8 +1,5 @@
 """Scores each sentence as a decision, an action item and a future topic."""
 
-from collections.abc import Mapping
-from typing import Literal
-
 import numpy as np
 from scipy.special import expit
 
@@ -14,28 +11,12 @@ from councilbook.drafting.corpus_features import (
 )
 from councilbook.drafting.council_features import extract_council_rows
 from councilbook.drafting.cues import Cue
-from councilbook.drafting.linear_model import Scores
+from councilbook.drafting.rules import EXCLUDED_SCORE, OutcomeKind, ScoresByKind, apply_rules
 from councilbook.drafting.transcript import Transcript
 from councilbook.drafting.vocabulary import COUNCIL_TERMS
 
-OutcomeKind = Literal["decision", "actionItem", "futureTopic"]
-# One log-odds value for each sentence, offset so that a positive value selects the sentence.
-ScoresByKind = dict[OutcomeKind, Scores]
-
-OUTCOME_KINDS: tuple[OutcomeKind, ...] = ("decision", "actionItem", "futureTopic")
 CORPUS_KINDS: tuple[OutcomeKind, ...] = ("decision", "actionItem")
-EXCLUDED_SCORE = -20.0
 MAX_WORDS_PER_COUNCIL_TERM = 400
-
-# Rules for talk that sounds like a decision or an assignment and is neither, in log-odds.
-PENALTY_BY_CUE = {
-    Cue.DEFERRAL: 3.0,
-    Cue.PROCEDURE: 3.0,
-    Cue.QUOTED_PLEDGE: 5.0,
-    Cue.FIGURE_OF_SPEECH: 1.5,
-    Cue.SCRIPTURE: 1.5,
-    Cue.COUNTERFACTUAL: 3.0,
-}
 
 
 def is_council_meeting(transcript: Transcript) -> bool:
@@ -43,19 +24,6 @@ def is_council_meeting(transcript: Transcript) -> bool:
     words = [word for sentence in transcript.sentences for word in sentence.words]
     term_count = sum(word in COUNCIL_TERMS or "NAME" in word for word in words)
     return (term_count + 2) * MAX_WORDS_PER_COUNCIL_TERM >= len(words)
-
-
-def apply_rules(transcript: Transcript, scores: Mapping[str, Scores]) -> ScoresByKind:
-    """Penalize what only sounds like an outcome, exclude prayers, and give each sentence at most one kind."""
-    penalties = np.array(
-        [sum(PENALTY_BY_CUE.get(cue, 0.0) for cue in item.cues) for item in transcript.sentences]
-    )
-    stacked = np.array(
-        [scores[kind] - (penalties if kind in CORPUS_KINDS else 0.0) for kind in OUTCOME_KINDS]
-    )
-    stacked[:, sorted(transcript.prayer_indexes)] = EXCLUDED_SCORE
-    stacked = np.where(stacked == stacked.max(axis=0), stacked, np.minimum(stacked, 0.0))
-    return dict(zip(OUTCOME_KINDS, stacked, strict=True))
 
 
 def score_council_sentences(transcript: Transcript) -> ScoresByKind:

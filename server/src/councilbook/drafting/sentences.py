@@ -16,11 +16,13 @@ from councilbook.drafting.words import extract_content_stems, normalize_words, s
 
 NAME_PLACEHOLDER = "attendeename"
 MIN_CLAUSE_STEM_COUNT = 2
+MIN_LIST_OWNER_COUNT = 3
 MAX_SENTENCE_WORD_COUNT = 60
 
 SENTENCE_END = re.compile(r"(?<=[.?!])(?<!\bMr\.)(?<!\bMrs\.)(?<!\bDr\.)(?<!\b[ap]\.m\.)(?<!\.\.\.)\"?\s+")
 # A recap lists several people in one breath: "Ann sends the forms and Ben has the flyer".
 NEXT_OWNER_VERB = re.compile(rf"(?:'s|'ll| will| is| has| does| {TASK}e?s)\b")
+LIST_ITEM_PREDICATE = re.compile(r"(?:'s)? (?:on|with|the|got|\w+ing) |, you(?:'re|'ve|'ll| have) ")
 OWN_CLAUSE = re.compile(r"(?<= )and I\b")
 CLAUSE_CONTINUATION = re.compile(
     r"\b(?:said|says|if|that|think|what|when|because|so|sure|see|know|since)\s+$"
@@ -48,6 +50,13 @@ class Sentence:
         return self.text.endswith("?") or Cue.QUESTION in self.cues
 
 
+def is_next_list_item(text: str, mention: Mention, mentions: list[Mention]) -> bool:
+    """Return whether `mention` starts a verbless clause in a list of owners: "Ann on food, Ben the hall"."""
+    has_predicate = LIST_ITEM_PREDICATE.match(text, mention.end_offset) is not None
+    is_listed = text[: mention.start_offset].endswith((", ", ", and "))
+    return len(mentions) >= MIN_LIST_OWNER_COUNT and has_predicate and is_listed
+
+
 def split_at_owners(text: str, roster: Roster) -> list[str]:
     """Split `text` before each attendee who starts a new clause, and before a closing "and I"."""
     offsets = [0]
@@ -62,8 +71,10 @@ def split_at_owners(text: str, roster: Roster) -> list[str]:
         ):
             is_possessive = text.startswith("'s", mention.end_offset) and not clause.endswith((", ", " and "))
             offsets += [] if is_possessive else [mention.start_offset]
+        elif is_next_list_item(text, mention, mentions):
+            offsets.append(mention.start_offset)
     if mentions and (own_clause := OWN_CLAUSE.search(text, max(offsets[-1], mentions[0].end_offset))):
-        is_list = NEXT_OWNER_VERB.match(text, mentions[0].end_offset) is not None
+        is_list = NEXT_OWNER_VERB.match(text, mentions[0].end_offset) or len(offsets) > 1
         offsets += [own_clause.start()] if is_list else []
     return [text[start:end].strip() for start, end in pairwise([*offsets, len(text)])]
 

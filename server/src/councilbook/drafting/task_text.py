@@ -6,40 +6,30 @@ from datetime import date
 from councilbook.drafting.assignees import find_owner_mention, remove_addressed_names
 from councilbook.drafting.cues import Cue
 from councilbook.drafting.due_dates import find_deadline
-from councilbook.drafting.imperatives import NAMED_LEAD_IN, convert_to_imperative, extract_task
-from councilbook.drafting.references import FORMULA_STEMS, VERB_STEMS, extract_task_stems, find_antecedent
+from councilbook.drafting.imperatives import find_named_task, find_task
+from councilbook.drafting.pronouns import CLOSING_CUES, find_reported_problem, list_context, resolve_pronouns
+from councilbook.drafting.references import FORMULA_STEMS, LIGHT_VERB_STEMS
 from councilbook.drafting.sentences import Sentence
 from councilbook.drafting.transcript import Thread, Transcript
-from councilbook.drafting.wording import (
-    capitalize_first,
-    clean_speech,
-    drop_trailing_clause,
-    has_unresolved_pronoun,
-)
+from councilbook.drafting.wording import clean_speech, has_unresolved_pronoun
 from councilbook.drafting.words import extract_content_stems
 
-MAX_PERSON_DISTANCE = 12
+MAX_REQUEST_DISTANCE = 3
 FIRST_STATEMENT_BONUS = 1.0
-QUANTITY_STEMS = extract_content_stems(
-    "two three four five six seven eight nine ten twelve couple bunch stack"
+NON_OBJECT_STEMS = extract_content_stems(
+    "two three four five six seven eight nine ten twelve couple bunch stack first early home"
 )
-PERSON_VERB = r"(?:ask|call|catch|email|invite|phone|ring|see|teach|tell|text|visit|with)"
-NAME_BY_PRONOUN = {
-    re.compile(r"\bhim\b"): re.compile(r"\b(?:Brother|Elder|President|Mr\.) [A-Z]\w+|\bthe bishop\b"),
-    re.compile(r"\bher\b(?= (?:to|an?|one|some|about|if|for|in|on|up|after|and)\b|$)"): re.compile(
-        r"\b(?:Sister|Mrs\.) [A-Z]\w+"
-    ),
-    re.compile(rf"(?P<verb>\b{PERSON_VERB} )them\b"): re.compile(r"\b[Tt]he (?!\w+days)[A-Z]\w+s\b"),
-}
+# These stand in for a verb that was not spoken, so a statement with its own verb reads better.
+SUPPLIED_VERBS = ("arrange for ", "provide ", "take care of ")
+EMPTY_PLEDGE = re.compile(
+    r"(?:do|have|take|handle|cover|take care of|make sure of) (?:it|that|this|one|them)\b"
+)
 
 
-def word_task(sentence: Sentence) -> str:
+def word_task(sentence: Sentence) -> str | None:
     owner = find_owner_mention(sentence)
-    if owner and (lead_in := NAMED_LEAD_IN.match(predicate := sentence.text[owner.end_offset :])):
-        imperative = convert_to_imperative(clean_speech(predicate[lead_in.end() :]))
-        if imperative and " " in imperative:
-            return drop_trailing_clause(imperative)
-    return extract_task(remove_addressed_names(sentence))
+    named_task = find_named_task(sentence.text[owner.end_offset :]) if owner else None
+    return named_task or find_task(remove_addressed_names(sentence))
 
 
 def remove_deadline(text: str, meeting_date: date | None, due_date: date | None) -> str:
@@ -51,59 +41,55 @@ def remove_deadline(text: str, meeting_date: date | None, due_date: date | None)
 
 
 def extract_object_stems(task: str) -> frozenset[str]:
-    return extract_content_stems(task) - VERB_STEMS - FORMULA_STEMS - QUANTITY_STEMS
+    stems = extract_content_stems(task.partition(" ")[2])
+    return stems - LIGHT_VERB_STEMS - FORMULA_STEMS - NON_OBJECT_STEMS
 
 
-def resolve_person(transcript: Transcript, sentence: Sentence, task: str) -> str:
-    """Replace "him", "her" or "them" in `task` if exactly one person or family fits."""
-    section = transcript.find_section(sentence)
-    earlier = [sentence, *transcript.list_before(sentence, MAX_PERSON_DISTANCE)]
-    texts = [remove_addressed_names(item) for item in earlier if item.index >= section.sentences[0].index]
-    for pronoun, name_pattern in NAME_BY_PRONOUN.items():
-        names = {name.replace("The ", "the ") for text in texts for name in name_pattern.findall(text)}
-        if len(names) == 1 and not name_pattern.search(task) and (match := pronoun.search(task)):
-            verb = match.groupdict().get("verb", "")
-            return f"{task[: match.start()]}{verb}{names.pop()}{task[match.end() :]}"
-    return task
+def is_complete_task(task: str) -> bool:
+    return bool(extract_object_stems(task)) and not has_unresolved_pronoun(task)
 
 
 def rate_task(task: str) -> float:
     """Rate how well `task` alone would read in minutes."""
-    is_imperative = task.startswith("provide ") or convert_to_imperative(task) is not None
-    return min(len(extract_object_stems(task)), 3) + 2 * is_imperative - 1.5 * has_unresolved_pronoun(task)
+    object_count = min(len(extract_object_stems(task)), 3)
+    return object_count + 2 * is_complete_task(task) - 1.5 * task.startswith(SUPPLIED_VERBS)
 
 
-def add_context(transcript: Transcript, thread: Thread, sentence: Sentence, task: str) -> str:
-    """Complete a task such as "send it" from the sentence that it refers to."""
-    antecedent = find_antecedent(transcript, sentence, [*thread.sentences, *thread.superseded])
-    if antecedent is None:
-        return task
-    quotation = f"“{capitalize_first(drop_trailing_clause(clean_speech(antecedent.text)))}”"
-    is_empty_pledge = (
-        sentence.has_cue(Cue.COMMITMENT, Cue.REQUEST) and not extract_task_stems(sentence) - FORMULA_STEMS
-    )
-    if not is_empty_pledge and not sentence.has_cue(Cue.VOLUNTEERING):
-        return f"{task} ({quotation})"
-    stated_task = word_task(antecedent)
-    is_stated = antecedent.has_cue(Cue.NEED, Cue.OPEN_REQUEST) and rate_task(stated_task) >= 3
-    return stated_task if is_stated else f"take care of this: {quotation}"
+def list_answered_requests(transcript: Transcript, offer: Sentence) -> list[Sentence]:
+    """Return the nearest open request or need that `offer` answers, as a list of at most one."""
+    if offer.has_cue(Cue.VOLUNTEERING, Cue.COMMITMENT, Cue.REQUEST, Cue.ASSIGNMENT):
+        for item in list_context(transcript, offer, MAX_REQUEST_DISTANCE)[1:]:
+            if item.has_cue(Cue.TASK_PLEDGE, *CLOSING_CUES):
+                break
+            if item.has_cue(Cue.NEED, Cue.OPEN_REQUEST, Cue.REQUEST):
+                return [item]
+    return []
 
 
 def word_action_item(
     transcript: Transcript, thread: Thread, meeting_date: date | None, due_date: date | None
-) -> str:
-    """Word the clearest statement of the task, preferring the first one to a reply or a recap."""
+) -> str | None:
+    """Word the clearest statement of the task as an imperative, or return None if no task was stated."""
     statements = [*thread.superseded, *thread.sentences, *thread.restatements]
-    task_by_sentence = {
-        item: resolve_person(transcript, item, remove_deadline(word_task(item), meeting_date, due_date))
-        for item in statements
-    }
 
-    def rate_statement(item: Sentence) -> float:
-        position_bonus = FIRST_STATEMENT_BONUS * ((item is statements[0]) - (item in thread.restatements))
-        return rate_task(task_by_sentence[item]) + position_bonus - 4 * item.has_cue(Cue.REFUSAL)
+    def rate_statements(sentences: list[Sentence]) -> dict[str, float]:
+        rating_by_task: dict[str, float] = {}
+        for item in sentences:
+            if not item.has_cue(Cue.REFUSAL) and (spoken_task := word_task(item)):
+                spoken_task = remove_deadline(spoken_task, meeting_date, due_date)
+                task = resolve_pronouns(transcript, item, spoken_task)
+                bonus = FIRST_STATEMENT_BONUS * ((item is statements[0]) - (item in thread.restatements))
+                rating_by_task.setdefault(task, rate_task(task) + bonus - 0.5 * (task != spoken_task))
+        return rating_by_task
 
-    best = max(statements, key=rate_statement)
-    task = task_by_sentence[best]
-    is_complete = extract_object_stems(task) and not has_unresolved_pronoun(task)
-    return task if is_complete else add_context(transcript, thread, best, task)
+    rating_by_task = rate_statements(statements)
+    if not any(task for task in rating_by_task if is_complete_task(task) and "care of" not in task):
+        rating_by_task |= rate_statements(list_answered_requests(transcript, statements[0]))
+    tasks = [task for task in rating_by_task if extract_content_stems(task) - LIGHT_VERB_STEMS]
+    if tasks:
+        return max(tasks, key=lambda task: rating_by_task[task])
+    if problem := find_reported_problem(transcript, statements[0]):
+        return f"take care of {problem}"
+    if transcript.find_section(statements[0]).subject is None:
+        return None
+    return next((task for task in rating_by_task if " " in task and not EMPTY_PLEDGE.match(task)), None)

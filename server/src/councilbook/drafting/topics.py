@@ -6,6 +6,7 @@ from collections import Counter
 from collections.abc import Sequence
 
 from councilbook.drafting.agenda import Section
+from councilbook.drafting.assignees import remove_addressed_names
 from councilbook.drafting.cues import Cue
 from councilbook.drafting.schemas import MAX_ENTRY_LENGTH, DraftedEntry
 from councilbook.drafting.sentences import Sentence
@@ -14,6 +15,7 @@ from councilbook.drafting.vocabulary import parse_words
 from councilbook.drafting.wording import (
     capitalize_first,
     clean_speech,
+    drop_trailing_clause,
     has_unresolved_pronoun,
     join_list,
     truncate_text,
@@ -32,17 +34,13 @@ GENERIC_STEMS = extract_content_stems("""
     time idea point question problem couple people person end rest reason fact case part meeting minute second
     first last year day name prayer new big best different bunch number
 """)
+PERSONAL_WORDS = parse_words("i me my you your")
+DEPENDENT_OPENERS = parse_words("that this those with because or not only which no plus her his their")
+FINITE_VERB = re.compile(r"\b(?:is|are|was|were|has|have|had|needs?|wants?|came|went|got|\w+ed|\w+'s)\b")
 NON_REPORT_CUES = (
-    *(Cue.PROCEDURE, Cue.SCRIPTURE, Cue.HYPOTHETICAL, Cue.QUOTATION, Cue.REQUEST, Cue.COMMITMENT),
-    *(
-        Cue.PROPOSAL,
-        Cue.RESOLUTION,
-        Cue.OBJECTION,
-        Cue.REVERSAL,
-        Cue.DEFERRAL,
-        Cue.FIGURE_OF_SPEECH,
-        Cue.THANKS,
-    ),
+    *(Cue.PROCEDURE, Cue.SCRIPTURE, Cue.HYPOTHETICAL, Cue.QUOTATION, Cue.REQUEST, Cue.IMPERATIVE),
+    *(Cue.PROPOSAL, Cue.RESOLUTION, Cue.OBJECTION, Cue.REVERSAL, Cue.DEFERRAL, Cue.FIGURE_OF_SPEECH),
+    *(Cue.THANKS, Cue.MOTION, Cue.FAILED_VOTE, Cue.RATIFICATION, Cue.UNREACHED_ITEM, Cue.OPEN_REQUEST),
 )
 
 
@@ -62,6 +60,21 @@ def list_noun_phrases(text: str) -> list[str]:
                 phrase_words.append(next_word)
             phrases += [" ".join(phrase_words[:length]) for length in range(1, len(phrase_words) + 1)]
     return phrases
+
+
+def is_report(sentence: Sentence) -> bool:
+    """Return whether `sentence` states a fact that a reader can follow without knowing who spoke."""
+    text = drop_trailing_clause(clean_speech(sentence.text))
+    words = normalize_words(text)
+    return (
+        len(extract_content_stems(text)) >= MIN_KEY_SENTENCE_STEM_COUNT
+        and len(words) <= MAX_KEY_SENTENCE_WORD_COUNT
+        and not (sentence.is_question or sentence.has_cue(*NON_REPORT_CUES))
+        and PERSONAL_WORDS.isdisjoint(words)
+        and words[0] not in DEPENDENT_OPENERS
+        and FINITE_VERB.search(" ".join(words)) is not None
+        and not has_unresolved_pronoun(text)
+    )
 
 
 class TopicWriter:
@@ -110,13 +123,11 @@ class TopicWriter:
             return re.split(r"(?<=[.?!])\s+(?=[A-Z])|\n", section.topic.notes.strip())[0].strip(" .-*•")
         sentences = self._list_business_sentences(section)
         weight_by_stem = self._weigh_stems(sentences)
+        subject_stems = extract_content_stems(self.find_title(section) or "").union(*self._outcome_stems)
         reports = [
             sentence
-            for sentence in sentences
-            if len(sentence.stems) >= MIN_KEY_SENTENCE_STEM_COUNT
-            and len(sentence.words) <= MAX_KEY_SENTENCE_WORD_COUNT
-            and not (sentence.is_question or sentence.has_cue(*NON_REPORT_CUES))
-            and not has_unresolved_pronoun(sentence.text)
+            for sentence in filter(is_report, sentences)
+            if (sentence.stems & subject_stems or (section.topic and CONCRETE_FACT.search(sentence.text)))
             and not any(sentence.stems <= stems for stems in self._outcome_stems)
         ]
 
@@ -127,7 +138,11 @@ class TopicWriter:
             return fact_bonus * weight / math.sqrt(len(sentence.words)) * (1 - LATE_PENALTY * position)
 
         best = max(reports, key=compute_centrality, default=None)
-        return f"“{capitalize_first(clean_speech(best.text))}”" if best else None
+        return (
+            capitalize_first(drop_trailing_clause(clean_speech(remove_addressed_names(best))))
+            if best
+            else None
+        )
 
     def find_title(self, section: Section) -> str | None:
         return section.subject if section.topic else join_list(self.list_key_phrases(section)) or None

@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 
 from councilbook.drafting.agenda import Section, build_sections
 from councilbook.drafting.passages import find_prayer_indexes, find_recap_indexes
-from councilbook.drafting.schemas import MeetingInput
+from councilbook.drafting.schemas import Attendee, MeetingInput
 from councilbook.drafting.sentences import Sentence, build_sentences
 
 
@@ -15,6 +15,7 @@ class Transcript:
     sections: Sequence[Section]
     prayer_indexes: frozenset[int]
     recap_indexes: frozenset[int]
+    attendees: Sequence[Attendee]
 
     def list_before(self, sentence: Sentence, count: int) -> Sequence[Sentence]:
         """Return up to `count` sentences before `sentence`, nearest first."""
@@ -54,4 +55,5 @@ def build_transcript(meeting: MeetingInput) -> Transcript:
         sections=sections,
         prayer_indexes=find_prayer_indexes(sentences),
         recap_indexes=find_recap_indexes(sentences, sections),
+        attendees=meeting.attendees,
     )

@@ -29,16 +29,17 @@ STOP_WORDS = parse_words("""
 """)
 
 TASK_VERBS = parse_words("""
-    add announce approach arrange ask assign bake book borrow bring build buy call cancel carry catch chase
-    check clean clear collect compile complete conduct confirm contact cook coordinate copy count cover
-    create deliver design dig distribute do double-check draft draw drive drop e-mail email extend figure
-    file fill find finish fix follow forward gather get give go grab hand handle hang haul have head help
-    host hunt install interview introduce invite lead leave let line list load lock look mail make measure
-    meet mention message move nail notify order organise organize own pass pay phone pick pin place plan
-    post prepare present price print pull purchase put reach rebook reconcile record recruit register remind
-    rent repair replace report request reschedule research reserve return review revise rework rewrite ring
-    round run scan schedule see send set share shoot shop sign sit sort speak stop submit swing take talk
-    teach tell test text touch track train translate type unlock update upload verify visit work write
+    add announce apply approach arrange ask assign attend bake book borrow bring build buy call cancel
+    carry catch chase check circulate clean clear collect compile complete conduct confirm contact cook
+    coordinate copy count cover create deliver design dig distribute divide do double-check draft draw
+    drive drop e-mail email extend figure file fill find finish fix follow forward gather get give go grab
+    hand handle hang haul have head help host hunt install interview introduce invite lead leave let line
+    list load lock look mail make measure meet mention message move nail notify obtain order organise
+    organize own pass pay phone pick pin place plan post prepare present price print pull purchase put
+    reach rebook reconcile record recruit register remind rent repair replace report request reschedule
+    research reserve return review revise rework rewrite ring round run scan schedule see send set share
+    shoot shop sign sit sort speak split stop submit swing take talk teach tell test text touch track train
+    translate turn type unlock update upload verify visit work write
 """)
 
 # Verbs that carry no task without an object: "I'll do it" needs the sentence that it answers.

@@ -47,12 +47,17 @@ TRAILING_CLAUSE = compile_pattern(
     rf",? (?:because|since|'?cause) .*|, {join_alternatives(REMARK_OPENERS)} .*"
 )
 DANGLING_WORDS = compile_pattern(
-    r"(?:[\s,]+(?:and|but|or|so|the|a|by|that's|if possible|anyway|first thing))+$"
+    r"(?:[\s,]+(?:and|but|or|so|the|a|by|that's|if possible|anyway|first thing|then))+$"
 )
 
-UNRESOLVED_PRONOUN = compile_phrases("""
-    it, them, him, they, he, she,
-    (?:that|this|those|one|her)(?= (?:to|in|into|on|by|for|over|out|up|down|done|an?|and)\\b|$)
+# "That" is a pronoun before one of these, and a determiner before a noun.
+PRONOUN_FOLLOWERS = r"""
+    to, in, into, on, by, for, over, out, up, down, done, an?, and, along, set, before, after, with, at, from,
+    off, back, \w+ed
+"""
+UNRESOLVED_PRONOUN = compile_phrases(rf"""
+    it(?:'s|'ll)?, them, him, (?:they|he|she)(?:'\w+)?,
+    (?:that|this|those|these|one|her)(?= {join_alternatives(PRONOUN_FOLLOWERS)}\b|$)
 """)
 WRITTEN_FORM_BY_SPOKEN = {"gonna": "going to", "wanna": "want to", "gotta": "got to", "i": "I"}
 

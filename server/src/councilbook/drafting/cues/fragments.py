@@ -12,7 +12,7 @@ SOMEONE = "(?:somebody|someone|anybody|anyone|one of you|one of us)"
 LATER = join_alternatives(rf"""
     next (?:time|month|quarter|agenda), next (?:\S+ )?(?:\S+ )?(?:meeting|council|agenda),
     another (?:day|time), (?:later|future|another) (?:meeting|council|agenda|date),
-    {MONTH}(?:'s)? (?:agenda|meeting|council)
+    (?:{MONTH}|may)(?:'s)? (?:agenda|meeting|council)
 """)
 
 SCHEDULING_VERB = join_alternatives("""

@@ -32,7 +32,12 @@ class Cue(StrEnum):
     OBJECTION = auto()  # "That's too expensive"
     REVERSAL = auto()  # "Scratch that"
     REPLACEMENT = auto()  # "Friday instead"
-    DEFERRAL = auto()  # "Let's table that"
+    MOTION = auto()  # "I move that we accept"
+    FAILED_VOTE = auto()  # "The motion fails"
+    DEFERRAL = auto()  # "Let's push that to next month"
+    POSTPONED_DISCUSSION = auto()  # "Let's table that"
+    UNREACHED_ITEM = auto()  # "We didn't get to the budget"
+    LATER_MEETING = auto()  # "Next time"
 
     PROCEDURE = auto()  # "Would you say the prayer?"
     FIGURE_OF_SPEECH = auto()  # "I'll be honest"
