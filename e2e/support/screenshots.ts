@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { darkTheme, lightTheme, type Theme } from '../../src/theme/themes';
 import { getApiUrl } from './devApi';
 
 const PHONE = { width: 390, height: 844, colorScheme: 'light', textScale: 1 } as const;
@@ -11,19 +12,61 @@ const VARIANTS = {
   'large-text': { ...PHONE, textScale: 2 },
   light: PHONE,
 } as const;
-const LAYOUT_DELAY_MS = 250;
+const THEMES = { light: lightTheme, dark: darkTheme };
+const STABLE_FRAME_COUNT = 4;
+const MAX_ATTEMPT_COUNT = 5;
 
 type VariantName = keyof typeof VARIANTS;
+
+/** Waits for `STABLE_FRAME_COUNT` frames in a row without a change of a class. */
+function waitForLayout(page: Page) {
+  return page.evaluate(async (stableFrameCount) => {
+    let frameCount = 0;
+    const observer = new MutationObserver(() => (frameCount = 0));
+    observer.observe(document.body, { subtree: true, attributeFilter: ['class'] });
+    while (frameCount++ < stableFrameCount) await new Promise(requestAnimationFrame);
+    observer.disconnect();
+  }, STABLE_FRAME_COUNT);
+}
+
+function hasTextInTheme(page: Page, { colors }: Theme) {
+  return page.evaluate(
+    (hexColors) => {
+      const { style } = document.createElement('div');
+      const rgbColors = hexColors.map((color) => Object.assign(style, { color }).color);
+      return [...document.querySelectorAll('div')].some((element) =>
+        rgbColors.includes(getComputedStyle(element).color),
+      );
+    },
+    [colors.textSecondary, colors.textMuted],
+  );
+}
+
+/**
+ * Chromium drops the change event of a media query whose `matches` is read first, which any render does.
+ * The color scheme is therefore toggled until no text has the other theme's colors.
+ */
+async function applyColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  const otherScheme = colorScheme === 'dark' ? 'light' : 'dark';
+  for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
+    await page.emulateMedia({ colorScheme });
+    await waitForLayout(page);
+    if (!(await hasTextInTheme(page, THEMES[otherScheme]))) return;
+    await page.emulateMedia({ colorScheme: otherScheme });
+    await waitForLayout(page);
+  }
+  throw new Error(`The page did not change to colorScheme=${colorScheme}`);
+}
 
 async function applyVariant(page: Page, name: VariantName) {
   const { width, height, colorScheme, textScale } = VARIANTS[name];
   await page.setViewportSize({ width, height });
-  await page.emulateMedia({ colorScheme });
   await page.evaluate((scale) => {
     localStorage.setItem('dev.textScale', String(scale));
     dispatchEvent(new StorageEvent('storage'));
   }, textScale);
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await waitForLayout(page);
+  await applyColorScheme(page, colorScheme);
 }
 
 async function checkAccessibility(page: Page, name: string) {
