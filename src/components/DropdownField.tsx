@@ -18,7 +18,7 @@ import { Text } from './Text';
 /** The menu hangs from the top of the window and ends above the keyboard. */
 const MENU_HEIGHT_RATIO = 0.52;
 
-export interface DropdownOption<Value extends string = string> {
+interface DropdownOption<Value extends string = string> {
   value: Value;
   label: string;
   subtitle?: string;

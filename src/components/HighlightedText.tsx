@@ -5,7 +5,7 @@ import { createStyles, fonts } from '../theme';
 import { Text, type TextProps } from './Text';
 
 /** UTF-16 offsets into a string; `end` is exclusive. */
-export interface TextRange {
+interface TextRange {
   start: number;
   end: number;
 }

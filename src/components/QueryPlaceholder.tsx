@@ -5,6 +5,7 @@ import { getErrorMessage } from '../lib/api/errors';
 import type { QueryState } from '../lib/api/queryState';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
+import { NoAccessState } from './NoAccessState';
 import { Skeleton } from './Skeleton';
 
 interface QueryPlaceholderProps {
@@ -20,9 +21,7 @@ export function QueryPlaceholder({ query, noAccessMessage }: QueryPlaceholderPro
   if (query.isHidden) {
     const message = noAccessMessage ?? t('sync.noAccess.message');
     return (
-      <EmptyState
-        icon="lock-closed-outline"
-        tint="neutral"
+      <NoAccessState
         title={t('sync.noAccess.title')}
         message={message}
       />

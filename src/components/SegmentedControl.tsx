@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 
 const MAX_FONT_SCALE = 1.5;
 
-export interface SegmentOption<Value extends string> {
+interface SegmentOption<Value extends string> {
   value: Value;
   label: string;
   count?: number;

@@ -5,7 +5,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, radius, spacing } from '../theme';
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 import { IconButton } from './IconButton';
 import { layoutStyles } from './layoutStyles';
 import { Overlay } from './Overlay';
@@ -90,12 +90,7 @@ export function Sheet({
         </Animated.View>
       </View>
       {isConfirmingDiscard && (
-        <ConfirmDialog
-          title={t('common.discard.title')}
-          message={t('common.discard.message')}
-          confirmLabel={t('common.discard.confirm')}
-          cancelLabel={t('common.discard.cancel')}
-          isDestructive
+        <DiscardDialog
           onConfirm={discardChanges}
           onCancel={() => setIsConfirmingDiscard(false)}
         />

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import Animated, {
@@ -11,8 +11,8 @@ import Animated, {
 
 import { createStyles, radius, spacing, useTheme } from '../theme';
 import { RowGroup } from './RowGroup';
+import { useIsSpinnerDue } from './useIsSpinnerDue';
 
-const SPINNER_DELAY_MS = 2_000;
 const PULSE_DURATION_MS = 900;
 
 /** Placeholder rows for a loading list, with a spinner after two seconds. */
@@ -21,18 +21,13 @@ export function Skeleton({ rowCount = 4 }: { rowCount?: number }): ReactElement 
   const { colors } = useTheme();
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
-  const [isSlow, setIsSlow] = useState(false);
+  const isSpinnerDue = useIsSpinnerDue();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
     if (!isMotionReduced) opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
   }, [isMotionReduced, opacity]);
-
-  useEffect(() => {
-    const timeout = setTimeout(() => setIsSlow(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, []);
 
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.container}>
@@ -47,7 +42,7 @@ export function Skeleton({ rowCount = 4 }: { rowCount?: number }): ReactElement 
           </Animated.View>
         ))}
       </RowGroup>
-      {isSlow && <ActivityIndicator aria-hidden testID="skeleton-spinner" color={colors.primary} />}
+      {isSpinnerDue && <ActivityIndicator aria-hidden testID="skeleton-spinner" color={colors.primary} />}
     </View>
   );
 }

@@ -1,8 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 
 interface DiscardGuard {
   /** Render this in the screen. */
@@ -13,7 +12,6 @@ interface DiscardGuard {
 
 /** Asks before a back button or gesture leaves a screen that has unsaved input. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -24,12 +22,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   });
 
   const discardDialog = blockedAction && (
-    <ConfirmDialog
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      cancelLabel={t('common.discard.cancel')}
-      isDestructive
+    <DiscardDialog
       onConfirm={() => navigation.dispatch(blockedAction)}
       onCancel={() => setBlockedAction(null)}
     />

@@ -7,7 +7,7 @@ import { i18n } from '../../locales';
 /** A shorter absence, such as a visit to the share sheet, needs no unlocking. */
 export const GRACE_PERIOD_MS = 60_000;
 
-export interface AppLockState {
+interface AppLockState {
   isEnabled: boolean;
   /** 'covered' hides the content in the background, and lifts by itself within the grace period. */
   status: 'loading' | 'unlocked' | 'covered' | 'locked';

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, type IconName, ListRow, QueryPlaceholder, StaleNotice } from '../../components';
+import { EmptyState, groupConsecutiveItems, GroupedListScreen, type IconName, ListRow } from '../../components';
 import { useCurrentMember } from '../../lib/api/me';
 import { type Role, useGetMemberName } from '../../lib/api/members';
 import { type AuditEvent, useAuditEvents } from '../../lib/api/organization';
 import { useSeriesList } from '../../lib/api/series';
 import { formatInstant } from '../../lib/dates';
 import type { TintName } from '../../theme';
-import { GroupedListScreen, type ListGroup } from './GroupedListScreen';
 import { getTimeZoneLabel } from './timeZoneLabels';
 
 const ACTION_STYLES: Record<AuditEvent['action'], { icon: IconName; tint: TintName }> = {
@@ -37,16 +36,6 @@ const ACTION_STYLES: Record<AuditEvent['action'], { icon: IconName; tint: TintNa
   recordingDeleted: { icon: 'trash-outline', tint: 'danger' },
 };
 
-function groupByDay(events: AuditEvent[], timeZone: string): ListGroup<AuditEvent>[] {
-  const groups: ListGroup<AuditEvent>[] = [];
-  for (const event of events) {
-    const title = formatInstant(event.createdAt, timeZone, 'fullDate');
-    if (groups.at(-1)?.title !== title) groups.push({ title, items: [] });
-    groups.at(-1)?.items.push(event);
-  }
-  return groups;
-}
-
 export function AuditLogScreen(): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useCurrentMember();
@@ -69,8 +58,8 @@ export function AuditLogScreen(): ReactElement {
 
   return (
     <GroupedListScreen
-      header={query.data && (query.isOffline || query.error) && <StaleNotice query={query} />}
-      groups={groupByDay(query.data ?? [], timeZone)}
+      query={query}
+      groups={groupConsecutiveItems(query.data ?? [], ({ createdAt }) => formatInstant(createdAt, timeZone, 'fullDate'))}
       getKey={({ id }) => id}
       renderRow={(event) => (
         <ListRow
@@ -82,19 +71,12 @@ export function AuditLogScreen(): ReactElement {
         />
       )}
       empty={
-        query.data ? (
-          <EmptyState
+        <EmptyState
             icon="time-outline"
             title={t('settings.audit.emptyTitle')}
             message={t('settings.audit.emptyMessage')}
           />
-        ) : (
-          <QueryPlaceholder query={query} />
-        )
       }
-      isLoadingMore={query.isLoadingMore}
-      onEndReached={query.loadMore}
-      onRefresh={query.refetch}
     />
   );
 }

@@ -1,12 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, FloatingButton, ListRow, QueryPlaceholder, StaleNotice } from '../../components';
+import { EmptyState, FloatingButton, GroupedListScreen, ListRow } from '../../components';
 import { type Invite, useInvites } from '../../lib/api/invites';
 import { useCurrentMember } from '../../lib/api/me';
 import { useGetMemberName } from '../../lib/api/members';
 import { formatInstant } from '../../lib/dates';
-import { GroupedListScreen } from './GroupedListScreen';
 import { InviteSheet } from './InviteSheet';
 import { NewInviteSheet } from './NewInviteSheet';
 import { RolePill } from './RolePill';
@@ -39,7 +38,7 @@ export function InvitesScreen(): ReactElement {
   return (
     <>
       <GroupedListScreen
-        header={query.data && (query.isOffline || query.error) && <StaleNotice query={query} />}
+        query={query}
         groups={[
           { title: t('settings.invites.waiting'), items: invites.filter(({ isExpired }) => !isExpired) },
           { title: t('settings.invites.expired'), items: invites.filter(({ isExpired }) => isExpired) },
@@ -47,21 +46,14 @@ export function InvitesScreen(): ReactElement {
         getKey={({ id }) => id}
         renderRow={renderInvite}
         empty={
-          query.data ? (
-            <EmptyState
+          <EmptyState
               icon="person-add-outline"
               title={t('settings.invites.emptyTitle')}
               message={t('settings.invites.emptyMessage')}
               action={creationButton}
             />
-          ) : (
-            <QueryPlaceholder query={query} />
-          )
         }
         floatingButton={invites.length > 0 && <FloatingButton {...creationButton} />}
-        isLoadingMore={query.isLoadingMore}
-        onEndReached={query.loadMore}
-        onRefresh={query.refetch}
       />
       {isCreating && <NewInviteSheet onClose={() => setIsCreating(false)} />}
       {openInvite && <InviteSheet invite={openInvite} onClose={() => setOpenInvite(null)} />}

@@ -1,24 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ActionSheet,
-  Avatar,
-  EmptyState,
-  FloatingButton,
-  ListRow,
-  QueryPlaceholder,
-  Screen,
-  SearchField,
-  StaleNotice,
-} from '../../components';
+import { ActionSheet, Avatar, EmptyState, FloatingButton, GroupedListScreen, ListRow, QueryPlaceholder, Screen, SearchField } from '../../components';
 import { useCurrentMember } from '../../lib/api/me';
 import { type Member, useMembers } from '../../lib/api/members';
 import { useSeriesList } from '../../lib/api/series';
 import { matchesQuery } from '../../lib/textFilter';
 import type { ScreenProps } from '../../navigation/types';
 import { AddMemberSheet } from './AddMemberSheet';
-import { GroupedListScreen } from './GroupedListScreen';
 import { NewInviteSheet } from './NewInviteSheet';
 import { RolePill } from './RolePill';
 
@@ -43,10 +32,11 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
     ({ displayName, email, isAnonymized }) =>
       !isAnonymized && matchesQuery(`${displayName} ${email ?? ''}`, searchText),
   );
+  const activeMatches = matches.filter(({ active }) => active);
   const groups = [
-    { title: t('settings.members.withAccount'), items: matches.filter((m) => m.active && m.hasAccount) },
-    { title: t('settings.members.withoutAccount'), items: matches.filter((m) => m.active && !m.hasAccount) },
-    { title: t('settings.members.deactivated'), items: matches.filter((m) => isAdmin && !m.active) },
+    { title: t('settings.members.withAccount'), items: activeMatches.filter(({ hasAccount }) => hasAccount) },
+    { title: t('settings.members.withoutAccount'), items: activeMatches.filter(({ hasAccount }) => !hasAccount) },
+    { title: t('settings.members.deactivated'), items: matches.filter(({ active }) => isAdmin && !active) },
   ];
 
   function describeMember({ id, active, hasAccount, email }: Member) {
@@ -75,7 +65,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
         toolbar={
           <SearchField label={t('settings.members.search')} value={searchText} onChangeText={setSearchText} />
         }
-        header={(query.isOffline || query.error) && <StaleNotice query={query} />}
+        query={query}
         groups={groups}
         showsCounts
         getKey={({ id }) => id}
@@ -95,7 +85,6 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
             />
           )
         }
-        onRefresh={query.refetch}
       />
       {overlay === 'menu' && (
         <ActionSheet

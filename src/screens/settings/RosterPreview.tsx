@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Button, EmptyState, ErrorNotice, ListRow } from '../../components';
+import { Avatar, Button, EmptyState, ErrorNotice, GroupedListScreen, ListRow } from '../../components';
 import type { Schemas } from '../../lib/api/endpoints';
-import { GroupedListScreen } from './GroupedListScreen';
 
 type RosterLine = Schemas['RosterPersonRead'] | Schemas['RosterProblem'];
 

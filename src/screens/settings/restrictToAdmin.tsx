@@ -1,7 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen } from '../../components';
+import { NoAccessState, Screen } from '../../components';
 import { useCurrentMember } from '../../lib/api/me';
 
 /** Returns a screen that shows `AdminScreen` to admins, and the reason to anyone else. */
@@ -15,9 +15,7 @@ export function restrictToAdmin<Props extends object>(
 
     return (
       <Screen>
-        <EmptyState
-          icon="lock-closed-outline"
-          tint="neutral"
+        <NoAccessState
           title={t('settings.adminOnly.title')}
           message={t('settings.adminOnly.message')}
         />

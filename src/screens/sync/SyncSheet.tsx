@@ -1,9 +1,10 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { Button, Card, EmptyState, ListRow, Notice, RowGroup, Section, Sheet, Text } from '../../components';
+import { Button, Card, EmptyState, ErrorNotice, ListRow, Notice, RowGroup, Section, Sheet, Text } from '../../components';
 import { getErrorCodeMessage } from '../../lib/api/errors';
 import { useIsOnline, useOfflineState } from '../../lib/offline/hooks';
 import { queueSlice, type RefusedMutation } from '../../lib/offline/slices';
@@ -61,6 +62,7 @@ function RefusedEditCard({ edit: { id, label, text, errorCode } }: { edit: Refus
   const { t } = useTranslation();
   const { sharing } = useServices();
   const dispatch = useDispatch();
+  const share = useMutation({ networkMode: 'always', mutationFn: (value: string) => sharing.shareText(value) });
 
   return (
     <Card>
@@ -69,6 +71,7 @@ function RefusedEditCard({ edit: { id, label, text, errorCode } }: { edit: Refus
         {getErrorCodeMessage(errorCode)}
       </Text>
       {text ? <Text selectable>{text}</Text> : null}
+      <ErrorNotice error={share.error} />
       <View style={styles.actions}>
         {text ? (
           <Button
@@ -76,7 +79,7 @@ function RefusedEditCard({ edit: { id, label, text, errorCode } }: { edit: Refus
             icon="share-outline"
             variant="secondary"
             size="compact"
-            onPress={() => sharing.shareText(text)}
+            onPress={() => share.mutate(text)}
           />
         ) : null}
         <Button
