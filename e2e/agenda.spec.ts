@@ -193,3 +193,28 @@ test('the agenda is shared as an A4 document offline', async ({ ward, openApp })
 
   expect(await readFile(await download.path(), 'utf8')).toMatch(/Budget.*Youth trip.*size: a4/s);
 });
+
+test('Next item is visible without scrolling on a small phone', async ({ ward, openApp }) => {
+  const titles = ['Coordinate transportation and chaperones for the youth temple trip', 'Budget'];
+  const meetingId = await createMeeting(createApi(ward.people.bishop), ward.seriesIds.council, titles);
+  const page = await openApp(ward.people.bishop, `/meetings/${meetingId}`);
+  await page.setViewportSize({ width: 320, height: 640 });
+
+  await pressButton(page, 'Start meeting');
+
+  await expect(page.getByRole('button', { name: 'Next item' })).toBeInViewport({ ratio: 1 });
+});
+
+test('a member has no empty menu in a sacrament meeting', async ({ ward, openApp }) => {
+  const { admin, councilMember } = ward.people;
+  const api = createApi(admin);
+  await api.call('PUT /series/{series_id}/members/{member_id}', {
+    path: { series_id: ward.seriesIds.sacrament, member_id: councilMember.memberId },
+  });
+  const meetingId = await createMeeting(api, ward.seriesIds.sacrament, [], { title: 'Sacrament Meeting' });
+
+  const page = await openApp(councilMember, `/meetings/${meetingId}`);
+
+  await expect(page.getByRole('button', { name: /^Who can see this/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'More options' })).toBeHidden();
+});

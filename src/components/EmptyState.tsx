@@ -19,7 +19,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, tint, action }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
-      <IconCircle icon={icon} tint={tint} size={64} />
+      <IconCircle icon={icon} tint={tint} size={64} hasBorder />
       <View style={styles.text}>
         <Text role="heading" aria-level={2} variant="header" align="center">
           {title}

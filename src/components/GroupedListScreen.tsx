@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { QueryState } from '../lib/api/queryState';
@@ -12,7 +12,7 @@ import type { ScreenFrameProps } from './ScreenFrame';
 import { SectionHeader } from './SectionHeader';
 import { StaleNotice } from './StaleNotice';
 
-export interface ListGroup<Item> {
+interface ListGroup<Item> {
   /** A group without a title has no header. */
   title?: string;
   tint?: TintName;
@@ -22,8 +22,6 @@ export interface ListGroup<Item> {
 type ListEntry<Item> =
   | { kind: 'header'; key: string; title: string; group: ListGroup<Item> }
   | { kind: 'item'; key: string; item: Item; isFirst: boolean; isLast: boolean };
-
-export type GroupedListRef<Item> = FlashListRef<ListEntry<Item>>;
 
 interface GroupedListScreenProps<Item> extends ScreenFrameProps {
   /** An empty group is left out. */
@@ -35,7 +33,8 @@ interface GroupedListScreenProps<Item> extends ScreenFrameProps {
   /** The source of `groups`. It provides the placeholder, the stale notice, refreshing and paging. */
   query?: QueryState<unknown> & Partial<Pick<ListState<unknown>, 'loadMore' | 'isLoadingMore'>>;
   showsCounts?: boolean;
-  listRef?: Ref<GroupedListRef<Item>>;
+  /** The list scrolls to its top whenever this changes. */
+  filterKey?: string;
 }
 
 /** Starts a new group wherever `getTitle` differs from that of the previous item. */
@@ -54,15 +53,13 @@ export function groupConsecutiveItems<Item>(
 
 function buildEntries<Item>(group: ListGroup<Item>, getKey: (item: Item) => string): ListEntry<Item>[] {
   const { title, items } = group;
-  const entries = items.map(
-    (item, index): ListEntry<Item> => ({
-      kind: 'item',
-      key: getKey(item),
-      item,
-      isFirst: index === 0,
-      isLast: index === items.length - 1,
-    }),
-  );
+  const entries = items.map((item, index): ListEntry<Item> => ({
+    kind: 'item',
+    key: getKey(item),
+    item,
+    isFirst: index === 0,
+    isLast: index === items.length - 1,
+  }));
   return title && items.length > 0 ? [{ kind: 'header', key: title, title, group }, ...entries] : entries;
 }
 
@@ -74,13 +71,20 @@ export function GroupedListScreen<Item>({
   empty,
   query,
   showsCounts = false,
-  ...listProps
+  filterKey,
+  ...frameProps
 }: GroupedListScreenProps<Item>): ReactElement {
   const isStale = query?.data !== undefined && (query.isOffline || Boolean(query.error));
+  const listRef = useRef<FlashListRef<ListEntry<Item>>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [filterKey]);
 
   return (
     <ListScreen
-      {...listProps}
+      {...frameProps}
+      listRef={listRef}
       header={isStale && <StaleNotice query={query} />}
       empty={query && query.data === undefined ? <QueryPlaceholder query={query} /> : empty}
       onRefresh={query?.refetch}

@@ -8,13 +8,25 @@ interface IconCircleProps {
   icon: IconName;
   tint?: TintName;
   size?: number;
+  /** Sets the circle apart from the page, whose color is close to the neutral tint. */
+  hasBorder?: boolean;
 }
 
 /** A decorative icon on a tinted circle. */
-export function IconCircle({ icon, tint = 'council', size = 32 }: IconCircleProps): ReactElement {
-  const { tints } = useTheme();
+export function IconCircle({
+  icon,
+  tint = 'council',
+  size = 32,
+  hasBorder = false,
+}: IconCircleProps): ReactElement {
+  const { background: backgroundColor, border: borderColor } = useTheme().tints[tint];
   return (
-    <View style={[styles.circle, { width: size, height: size, backgroundColor: tints[tint].background }]}>
+    <View
+      style={[
+        styles.circle,
+        { width: size, height: size, backgroundColor, borderColor, borderWidth: hasBorder ? 1 : 0 },
+      ]}
+    >
       <Icon name={icon} size={Math.round(size * 0.53)} tint={tint} />
     </View>
   );

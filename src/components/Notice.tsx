@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
   action: {
     alignSelf: 'flex-start',
     justifyContent: 'center',
+    paddingVertical: spacing.sm,
     marginTop: -spacing.xs,
     marginBottom: -spacing.sm,
   },

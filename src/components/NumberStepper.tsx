@@ -54,7 +54,7 @@ export function NumberStepper({
           isDisabled={isDisabled || value <= min}
           onPress={() => changeValue(-step)}
         />
-        <Text variant="title" align="center" style={fieldStyles.fill}>
+        <Text variant="title" align="center" style={styles.value}>
           {formatValue(value)}
         </Text>
         <IconButton
@@ -70,4 +70,5 @@ export function NumberStepper({
 
 const styles = StyleSheet.create({
   box: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
+  value: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -20,12 +20,7 @@ export function QueryPlaceholder({ query, noAccessMessage }: QueryPlaceholderPro
 
   if (query.isHidden) {
     const message = noAccessMessage ?? t('sync.noAccess.message');
-    return (
-      <NoAccessState
-        title={t('sync.noAccess.title')}
-        message={message}
-      />
-    );
+    return <NoAccessState title={t('sync.noAccess.title')} message={message} />;
   }
   if (query.isOffline) {
     return (

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles, spacing, type TintName, useIsLargeText } from '../theme';
@@ -54,7 +54,7 @@ export function RowContent({
           {title}
         </Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-        {children ? <View style={styles.details}>{children}</View> : null}
+        {Children.toArray(children).some(Boolean) ? <View style={styles.details}>{children}</View> : null}
         {trailingContent && isLargeText ? <View style={styles.details}>{trailingContent}</View> : null}
       </View>
       {trailingContent && !isLargeText ? <View style={styles.trailing}>{trailingContent}</View> : null}

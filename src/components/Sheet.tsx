@@ -90,10 +90,7 @@ export function Sheet({
         </Animated.View>
       </View>
       {isConfirmingDiscard && (
-        <DiscardDialog
-          onConfirm={discardChanges}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
+        <DiscardDialog onConfirm={discardChanges} onCancel={() => setIsConfirmingDiscard(false)} />
       )}
     </Overlay>
   );

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, SnackbarProvider } from '../components';
+import { Icon, SnackbarProvider, useIsNarrowWindow } from '../components';
 import { useOverdueCount } from '../lib/api/actionItems';
 import { useServices } from '../lib/services/ServicesContext';
 import { RecordingBar } from '../screens/recorder/RecordingBar';
 import { SyncStatus } from '../screens/sync/SyncStatus';
-import { createStyles, fonts, spacing, useTheme } from '../theme';
+import { createStyles, fonts, useTheme } from '../theme';
 import { AppStack } from './AppStack';
 import { createLinking } from './linking';
 import { ALL_ROUTES, TABS } from './tabs';
@@ -25,6 +25,7 @@ export function MainNavigator(): ReactElement {
   const styles = useStyles();
   const services = useServices();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowWindow();
   const overdueCount = useOverdueCount();
   const [statusBarsHeight, setStatusBarsHeight] = useState(0);
   const linking = useMemo(() => createLinking(services), [services]);
@@ -44,7 +45,7 @@ export function MainNavigator(): ReactElement {
             tabBarInactiveTintColor: colors.textMuted,
             tabBarLabelPosition: 'below-icon',
             tabBarAllowFontScaling: false,
-            tabBarLabelStyle: styles.label,
+            tabBarLabelStyle: [styles.label, isNarrow && styles.narrowLabel],
             tabBarBadgeStyle: styles.badge,
             tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
           }}
@@ -97,8 +98,8 @@ const useStyles = createStyles(({ colors }) => ({
     fontWeight: 'normal',
     fontSize: 12,
     lineHeight: 16,
-    marginHorizontal: -spacing.xs,
   },
+  narrowLabel: { fontSize: 11 },
   badge: {
     backgroundColor: colors.danger,
     color: colors.onDanger,

@@ -1,7 +1,7 @@
 import { type ReactElement, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryPlaceholder, Screen, useSnackbar } from '../../components';
+import { NoAccessState, QueryPlaceholder, Screen, useSnackbar } from '../../components';
 import { canEdit } from '../../lib/actionItems/rules';
 import { useActionItem, useActionItemMutations } from '../../lib/api/actionItems';
 import { useCurrentMember } from '../../lib/api/me';
@@ -61,9 +61,7 @@ function ExistingItemEditor({ itemId }: { itemId: string }) {
   if (!canEdit(item, currentMember)) {
     return (
       <Screen>
-        <EmptyState
-          icon="lock-closed-outline"
-          tint="neutral"
+        <NoAccessState
           title={t('actions.editor.forbiddenTitle')}
           message={t('actions.editor.forbiddenMessage')}
         />

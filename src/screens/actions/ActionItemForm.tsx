@@ -51,7 +51,7 @@ export function ActionItemForm({
   const today = useToday();
   const [changes, setChanges] = useState<Partial<ActionItemFields>>({});
   const [meetingId, setMeetingId] = useState(initialMeetingId);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const { title, assigneeId, dueDate } = { ...initialFields, ...changes };
   const hasChanges =
     title !== initialFields.title ||
@@ -66,7 +66,7 @@ export function ActionItemForm({
   ];
 
   function saveForm() {
-    setHasSubmitted(true);
+    setIsSubmitted(true);
     if (!title.trim()) return;
     if (isNew || hasChanges)
       onSave({ fields: { title: title.trim(), assigneeId, dueDate }, changes, meetingId });
@@ -93,7 +93,7 @@ export function ActionItemForm({
           submitBehavior="blurAndSubmit"
           returnKeyType="done"
           autoFocus={isNew && !initialFields.title}
-          error={hasSubmitted && !title.trim() ? t('actions.editor.titleRequired') : null}
+          error={isSubmitted && !title.trim() ? t('actions.editor.titleRequired') : null}
         />
         <MemberField
           label={t('actions.fields.assignee')}

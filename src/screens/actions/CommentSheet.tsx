@@ -33,11 +33,11 @@ export function CommentSheet({
   const { t } = useTranslation();
   const { haptics } = useServices();
   const [text, setText] = useState(initialText);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const trimmedText = text.trim();
 
   function submitText() {
-    setHasSubmitted(true);
+    setIsSubmitted(true);
     if (!trimmedText) return;
     onSubmit(trimmedText);
     haptics.confirm();
@@ -65,7 +65,7 @@ export function CommentSheet({
         multiline
         autoFocus
         hint={t('actions.comments.audience')}
-        error={hasSubmitted && !trimmedText ? (requiredMessage ?? t('actions.comments.required')) : null}
+        error={isSubmitted && !trimmedText ? (requiredMessage ?? t('actions.comments.required')) : null}
       />
       {children}
     </Sheet>

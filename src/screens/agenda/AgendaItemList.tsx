@@ -14,7 +14,7 @@ import { AgendaItemRow } from './AgendaItemRow';
 import { getPlannedTime } from './timing';
 import type { ItemControls } from './useItemControls';
 
-export type ScrollRef = AnimatedRef<ComponentRef<typeof ScrollView>>;
+type ScrollRef = AnimatedRef<ComponentRef<typeof ScrollView>>;
 
 interface AgendaItemListProps {
   agenda: Agenda;

@@ -48,12 +48,12 @@ export function AgendaItemSheet({
   const series = useMeetingSeries(agenda.meeting);
   const initialValues = toFormValues(item);
   const [values, setValues] = useState(initialValues);
-  const [areErrorsVisible, setAreErrorsVisible] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const hasChanges = hasChangedFields(initialValues, values);
 
   /** Returns false when the form is invalid, and stays open. */
   function saveAndClose(): boolean {
-    setAreErrorsVisible(true);
+    setIsSubmitted(true);
     const fields = { ...values, title: values.title.trim() };
     if (!fields.title) return false;
     if (!item) addItem(agenda.meeting.id, fields);
@@ -74,7 +74,7 @@ export function AgendaItemSheet({
         <ItemFields
           values={values}
           onChange={(changes) => setValues({ ...values, ...changes })}
-          areErrorsVisible={areErrorsVisible}
+          isSubmitted={isSubmitted}
           isNew={!item}
           seriesMemberIds={series?.memberIds}
         />

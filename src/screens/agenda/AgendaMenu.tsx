@@ -21,20 +21,6 @@ export function AgendaMenu({ agenda, onEnd }: { agenda: Agenda; onEnd: () => voi
   const isSacrament = useMeetingSeries(meeting)?.type === 'sacrament';
   const closeOverlay = () => setOverlay(null);
 
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      title,
-      headerRight: () => (
-        <HeaderButton
-          icon="ellipsis-horizontal"
-          label={t('common.more')}
-          onPress={() => setOverlay('menu')}
-        />
-      ),
-    });
-    return () => navigation.setOptions({ title: t('agenda.title'), headerRight: undefined });
-  }, [navigation, title, t]);
-
   function listActions(): SheetAction[] {
     const actions: (SheetAction | false)[] = [
       isLeader &&
@@ -67,6 +53,23 @@ export function AgendaMenu({ agenda, onEnd }: { agenda: Agenda; onEnd: () => voi
     ];
     return actions.filter((action) => action !== false);
   }
+
+  const hasActions = listActions().length > 0;
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title,
+      headerRight: () =>
+        hasActions && (
+          <HeaderButton
+            icon="ellipsis-horizontal"
+            label={t('common.more')}
+            onPress={() => setOverlay('menu')}
+          />
+        ),
+    });
+    return () => navigation.setOptions({ title: t('agenda.title'), headerRight: undefined });
+  }, [navigation, title, hasActions, t]);
 
   switch (overlay) {
     case 'menu':

@@ -14,7 +14,7 @@ type ItemValues = Pick<AgendaItem, 'title' | 'presenterId' | 'minutes'>;
 interface ItemFieldsProps {
   values: ItemValues;
   onChange: (changes: Partial<ItemValues>) => void;
-  areErrorsVisible: boolean;
+  isSubmitted: boolean;
   isNew: boolean;
   seriesMemberIds?: readonly string[];
 }
@@ -23,7 +23,7 @@ interface ItemFieldsProps {
 export function ItemFields({
   values,
   onChange,
-  areErrorsVisible,
+  isSubmitted,
   isNew,
   seriesMemberIds,
 }: ItemFieldsProps): ReactElement {
@@ -37,7 +37,7 @@ export function ItemFields({
         onChangeText={(title) => onChange({ title })}
         maxLength={MAX_LENGTH.title}
         autoFocus={isNew}
-        error={areErrorsVisible && !values.title.trim() ? t('agenda.item.titleRequired') : null}
+        error={isSubmitted && !values.title.trim() ? t('agenda.item.titleRequired') : null}
       />
       <MemberField
         label={t('agenda.item.presenter')}

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, Card, EmptyState, Pill, Text, useAnnouncement } from '../../components';
 import { type Agenda, type AgendaItem, useLiveActions } from '../../lib/api/agenda';
@@ -8,12 +8,13 @@ import { useCurrentMember } from '../../lib/api/me';
 import { useGetMemberName } from '../../lib/api/members';
 import { useIsScreenFocused } from '../../lib/api/queryState';
 import { useServices } from '../../lib/services/ServicesContext';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import { LiveTimer } from './LiveTimer';
 import { getCurrentItem, getNextItem, getPreviousItem } from './timing';
 import type { ItemControls } from './useItemControls';
 
 const KEEP_AWAKE_TAG = 'live-agenda';
+const MIN_REGULAR_HEIGHT = 720;
 
 interface LivePanelProps {
   agenda: Agenda;
@@ -37,6 +38,9 @@ export function LivePanel({ agenda, controls, onEditNotes, onEnd }: LivePanelPro
   const { isLeader } = useCurrentMember();
   const { changeCurrentItem } = useLiveActions(agenda);
   const isFocused = useIsScreenFocused();
+  const { height } = useWindowDimensions();
+  // Below the card, the main button would be outside the visible area.
+  const isButtonFirst = useIsLargeText() || height < MIN_REGULAR_HEIGHT;
   const item = getCurrentItem(agenda);
   const nextItem = getNextItem(agenda);
   const previousItem = getPreviousItem(agenda);
@@ -54,8 +58,11 @@ export function LivePanel({ agenda, controls, onEditNotes, onEnd }: LivePanelPro
     return { label: t('agenda.end'), onPress: onEnd };
   }
 
+  const mainButton = isLeader && <Button size="large" {...getMainAction()} />;
+
   return (
     <View style={styles.panel}>
+      {isButtonFirst && mainButton}
       {item ? (
         <CurrentItemCard
           agenda={agenda}
@@ -73,7 +80,7 @@ export function LivePanel({ agenda, controls, onEditNotes, onEnd }: LivePanelPro
           />
         </Card>
       )}
-      {isLeader && <Button size="large" {...getMainAction()} />}
+      {!isButtonFirst && mainButton}
       <View style={styles.row}>
         <Text variant="secondary" style={styles.fill}>
           {nextItem && t('agenda.live.upNext', { title: nextItem.title })}

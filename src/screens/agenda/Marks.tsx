@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListRow, RowGroup, useSnackbar } from '../../components';
+import { Button, ButtonRow, ListRow, RowGroup, useRowButtonSize, useSnackbar } from '../../components';
 import type { Agenda } from '../../lib/api/agenda';
 import { type DraftEntry, useDraftEntries, useDraftEntryMutations } from '../../lib/api/draftEntries';
 import { useCurrentMember } from '../../lib/api/me';
@@ -9,11 +9,10 @@ import type { Meeting } from '../../lib/api/meetings';
 import { useGetMemberName } from '../../lib/api/members';
 import { useServices } from '../../lib/services/ServicesContext';
 import { useUserSession } from '../../lib/session/UserSessionContext';
-import { ButtonRow, useRowButtonSize } from './ButtonRow';
 import { getCurrentItem } from './timing';
 
 const MARK_STYLES = {
-  decision: { icon: 'flag-outline', tint: 'success' },
+  decision: { icon: 'checkmark-done-outline', tint: 'success' },
   actionItem: { icon: 'person-add-outline', tint: 'person' },
 } as const;
 

@@ -1,12 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmDialog } from '../../components';
+import { Button, ButtonRow, ConfirmDialog, useRowButtonSize } from '../../components';
 import { type Agenda, useLiveActions } from '../../lib/api/agenda';
 import { useCurrentMember } from '../../lib/api/me';
 import { useMeetingActions } from '../../lib/api/meetings';
 import { DATE_FORMAT, formatInstant, getToday, toZonedTime } from '../../lib/dates';
-import { ButtonRow, useRowButtonSize } from './ButtonRow';
 
 interface PlanningFooterProps {
   agenda: Agenda;

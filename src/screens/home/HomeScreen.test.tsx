@@ -2,7 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { Meeting } from '../../lib/api/meetings';
 import type { Member } from '../../lib/api/members';
-import type { RecordedRequest } from '../../testing/fakeApi';
+import type { FakeHandlers, RecordedRequest } from '../../testing/fakeApi';
+import { buildSeries, CURRENT_MEMBER_ID } from '../../testing/fixtures';
 import { buildAgenda, buildMeeting } from '../../testing/meetingFixtures';
 import { renderScreen } from '../../testing/renderScreen';
 import { HomeScreen } from './HomeScreen';
@@ -18,7 +19,7 @@ function buildFutureMeetings(...overrides: Partial<Meeting>[]) {
   );
 }
 
-function renderHome(meetings: Meeting[], role: Member['role'] = 'leader') {
+function renderHome(meetings: Meeting[], role: Member['role'] = 'leader', handlers?: FakeHandlers) {
   return renderScreen(HomeScreen, {
     role,
     handlers: {
@@ -28,6 +29,7 @@ function renderHome(meetings: Meeting[], role: Member['role'] = 'leader') {
       }),
       'GET /meetings/{meeting_id}/agenda': buildAgenda(),
       'GET /action-items': { items: [], nextCursor: null },
+      ...handlers,
     },
   });
 }
@@ -70,4 +72,17 @@ test('a meeting that ended offline waits for review', async () => {
     session.queue.enqueue({ endpoint: 'POST /meetings/{meeting_id}/end', ...request }, { label: 'End' }),
   );
   expect(await screen.findByRole('button', { name: /Meeting 0.*In review/ })).toBeOnTheScreen();
+});
+
+test('a member without meetings has their action items first', async () => {
+  await renderHome([], 'member');
+  await screen.findByText('No meetings yet');
+  expect(screen.getAllByText(/^(My action items|No meetings yet)$/)[0]).toHaveTextContent('My action items');
+});
+
+test('an admin is reminded of a leader who is in no series', async () => {
+  await renderHome(buildFutureMeetings({}), 'admin', {
+    'GET /series': [buildSeries({ memberIds: [CURRENT_MEMBER_ID] })],
+  });
+  expect(await screen.findByText('Add Maria Santos to a series')).toBeOnTheScreen();
 });

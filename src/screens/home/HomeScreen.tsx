@@ -51,6 +51,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const unapprovedMeetings = useMeetingList('unapproved', { isEnabled: isLeader }).data ?? [];
   const meetings = sortNextMeetings(query.data ?? []);
   const overdueCount = useOverdueCount();
+  // Someone who attends no meeting uses the app only for their action items.
+  const areActionsFirst = !isLeader && query.data !== undefined && meetings.length === 0;
   // Cached here for planning and running meetings offline.
   useMembers();
   useSchedules({ isEnabled: isLeader });
@@ -74,7 +76,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         </Text>
         <Text variant="secondary">{now.format(DISPLAY_FORMATS.weekdayDate)}</Text>
       </View>
-      {overdueCount > 0 && meetings[0]?.status !== 'live' && (
+      {areActionsFirst && <MyActionsSection />}
+      {overdueCount > 0 && !areActionsFirst && meetings[0]?.status !== 'live' && (
         <RowGroup>
           <ListRow
             icon="alarm-outline"
@@ -106,7 +109,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           </RowGroup>
         </Section>
       )}
-      <MyActionsSection />
+      {!areActionsFirst && <MyActionsSection />}
       {selectPrefetchedMeetings(meetings).map((meeting) => (
         <MeetingPrefetcher key={meeting.id} meeting={meeting} />
       ))}

@@ -37,12 +37,12 @@ export function EditMeetingForm({ meeting }: { meeting: Meeting }): ReactElement
   const series = useMeetingSeries(meeting);
   const [initialValues] = useState(() => toFormValues(meeting, timeZone));
   const [values, setValues] = useState(initialValues);
-  const [areErrorsVisible, setAreErrorsVisible] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const hasChanges = hasChangedFields(initialValues, values);
   const { discardDialog, allowLeaving } = useDiscardGuard(hasChanges);
 
   function saveMeeting() {
-    setAreErrorsVisible(true);
+    setIsSubmitted(true);
     if (!values.title.trim()) return;
     if (hasChanges) {
       updateMeeting(
@@ -60,7 +60,7 @@ export function EditMeetingForm({ meeting }: { meeting: Meeting }): ReactElement
       <MeetingFields
         values={values}
         onChange={(changes) => setValues({ ...values, ...changes })}
-        areErrorsVisible={areErrorsVisible}
+        isSubmitted={isSubmitted}
         isRecordingAllowed={series?.recordingAllowed ?? false}
         footnote={t('meetings.editor.occurrenceHint')}
       />

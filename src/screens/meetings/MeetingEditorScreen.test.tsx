@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildSeries } from '../../testing/fixtures';
-import { buildAgenda, MEETING_ID } from '../../testing/meetingFixtures';
+import { buildAgenda, buildMeeting, MEETING_ID } from '../../testing/meetingFixtures';
 import { renderScreen } from '../../testing/renderScreen';
 import { MeetingEditorScreen } from './MeetingEditorScreen';
 
@@ -56,4 +56,16 @@ test('moving a meeting across daylight saving keeps its local time', async () =>
 test('a leader in no series is told whom to ask', async () => {
   await renderScreen(MeetingEditorScreen, { handlers: { 'GET /series': [] } });
   expect(await screen.findByText(/Ask your admin to add you/)).toBeOnTheScreen();
+});
+
+test('a date on which the series already meets offers that meeting', async () => {
+  const { onNavigate } = await renderScreen(MeetingEditorScreen, {
+    handlers: {
+      'GET /meetings': { items: [buildMeeting({ startsAt: '2099-01-12T02:00:00Z' })], nextCursor: null },
+    },
+  });
+  await pressButton(/^Date/);
+  await fireEvent(screen.getByTestId('date-picker'), 'confirm', new Date(2099, 0, 11));
+  await pressButton('Open that meeting');
+  expect(onNavigate).toHaveBeenCalledWith('Meeting', { meetingId: MEETING_ID });
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DateField, FormGroup, RowGroup, SwitchRow, TextField, TimeField } from '../../components';
 import { MAX_LENGTH } from '../../lib/api/limits';
 import { useCurrentMember } from '../../lib/api/me';
+import { getTimeZoneLabel } from '../settings/timeZoneLabels';
 
 /** `date` (YYYY-MM-DD) and `time` (HH:mm) are in the organization's time zone. */
 export interface MeetingValues {
@@ -17,10 +18,11 @@ export interface MeetingValues {
 interface MeetingFieldsProps {
   values: MeetingValues;
   onChange: (changes: Partial<MeetingValues>) => void;
-  areErrorsVisible: boolean;
+  isSubmitted: boolean;
   isRecordingAllowed: boolean;
   seriesFields?: ReactNode;
   repetitionField?: ReactNode;
+  dateNotice?: ReactNode;
   footnote?: string;
 }
 
@@ -28,16 +30,16 @@ interface MeetingFieldsProps {
 export function MeetingFields({
   values,
   onChange,
-  areErrorsVisible,
+  isSubmitted,
   isRecordingAllowed,
   seriesFields,
   repetitionField,
+  dateNotice,
   footnote,
 }: MeetingFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useCurrentMember();
-  const isAway = Intl.DateTimeFormat().resolvedOptions().timeZone !== timeZone;
-  const city = timeZone.split('/').at(-1)?.replaceAll('_', ' ');
+  const isDeviceInOtherZone = Intl.DateTimeFormat().resolvedOptions().timeZone !== timeZone;
 
   return (
     <>
@@ -48,7 +50,7 @@ export function MeetingFields({
           value={values.title}
           onChangeText={(title) => onChange({ title })}
           maxLength={MAX_LENGTH.title}
-          error={areErrorsVisible && !values.title.trim() ? t('meetings.editor.titleRequired') : null}
+          error={isSubmitted && !values.title.trim() ? t('meetings.editor.titleRequired') : null}
         />
       </FormGroup>
       <FormGroup title={t('meetings.editor.when')} footnote={footnote}>
@@ -57,9 +59,14 @@ export function MeetingFields({
           value={values.date}
           onChange={(date) => date && onChange({ date })}
         />
+        {dateNotice}
         <TimeField
           label={t('meetings.editor.time')}
-          hint={isAway ? t('meetings.editor.timeZoneHint', { city }) : undefined}
+          hint={
+            isDeviceInOtherZone
+              ? t('meetings.editor.timeZoneHint', { zone: getTimeZoneLabel(timeZone) })
+              : undefined
+          }
           value={values.time}
           onChange={(time) => onChange({ time })}
         />
@@ -73,7 +80,7 @@ export function MeetingFields({
         />
       </FormGroup>
       {isRecordingAllowed && (
-        <RecordingSwitch
+        <MeetingRecordingSwitch
           value={values.recordingEnabled}
           onChange={(recordingEnabled) => onChange({ recordingEnabled })}
         />
@@ -82,7 +89,10 @@ export function MeetingFields({
   );
 }
 
-export function RecordingSwitch(props: { value: boolean; onChange: (value: boolean) => void }): ReactElement {
+export function MeetingRecordingSwitch(props: {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <RowGroup>

@@ -1,49 +1,23 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import {
   Chip,
   ChipRow,
   EmptyState,
   FloatingButton,
-  ListScreen,
-  QueryPlaceholder,
-  RowGroupItem,
-  SectionHeader,
+  groupConsecutiveItems,
+  GroupedListScreen,
   SegmentedControl,
-  StaleNotice,
 } from '../../components';
 import { useCurrentMember } from '../../lib/api/me';
-import { type MeetingSummary, useMeetingList } from '../../lib/api/meetings';
+import { useMeetingList } from '../../lib/api/meetings';
 import { useSeriesList } from '../../lib/api/series';
 import { toZonedTime } from '../../lib/dates';
 import type { ScreenProps } from '../../navigation/types';
-import { spacing } from '../../theme';
 import { MeetingRow } from './MeetingRow';
 
 const PERIODS = ['upcoming', 'past'] as const;
-
-type ListEntry = { key: string } & (
-  | { type: 'month'; title: string }
-  | { type: 'meeting'; meeting: MeetingSummary; isFirst: boolean; isLast: boolean }
-);
-
-function groupByMonth(meetings: MeetingSummary[], timeZone: string): ListEntry[] {
-  const months = meetings.map(({ startsAt }) => toZonedTime(startsAt, timeZone).format('MMMM YYYY'));
-  return meetings.flatMap((meeting, index): ListEntry[] => {
-    const month = months[index] ?? '';
-    const isFirst = month !== months[index - 1];
-    const row = {
-      type: 'meeting',
-      key: meeting.id,
-      meeting,
-      isFirst,
-      isLast: month !== months[index + 1],
-    } as const;
-    return isFirst ? [{ type: 'month', key: month, title: month }, row] : [row];
-  });
-}
 
 export function MeetingListScreen({ navigation }: ScreenProps<'MeetingList'>): ReactElement {
   const { t } = useTranslation();
@@ -75,20 +49,19 @@ export function MeetingListScreen({ navigation }: ScreenProps<'MeetingList'>): R
       )}
     </>
   );
-  const empty = query.data ? (
+  const empty = (
     <EmptyState
       icon="calendar-outline"
       title={t(`meetings.list.empty.${period}`)}
       message={t(`meetings.list.empty.${period}Message`)}
     />
-  ) : (
-    <QueryPlaceholder query={query} />
   );
 
   return (
-    <ListScreen
+    <GroupedListScreen
       toolbar={toolbar}
-      header={(query.isOffline || query.error) && <StaleNotice query={query} />}
+      query={query}
+      filterKey={`${period} ${seriesId}`}
       empty={empty}
       floatingButton={
         isLeader && (
@@ -98,27 +71,11 @@ export function MeetingListScreen({ navigation }: ScreenProps<'MeetingList'>): R
           />
         )
       }
-      data={groupByMonth(query.data ?? [], timeZone)}
-      keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
-      renderItem={({ item, index }) =>
-        item.type === 'month' ? (
-          <View style={index > 0 && styles.laterMonth}>
-            <SectionHeader title={item.title} />
-          </View>
-        ) : (
-          <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-            <MeetingRow meeting={item.meeting} isPast={period === 'past'} />
-          </RowGroupItem>
-        )
-      }
-      onEndReached={query.loadMore}
-      isLoadingMore={query.isLoadingMore}
-      onRefresh={query.refetch}
+      groups={groupConsecutiveItems(query.data ?? [], ({ startsAt }) =>
+        toZonedTime(startsAt, timeZone).format('MMMM YYYY'),
+      )}
+      getKey={({ id }) => id}
+      renderRow={(meeting) => <MeetingRow meeting={meeting} isPast={period === 'past'} showsMonth={false} />}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  laterMonth: { paddingTop: spacing.md },
-});

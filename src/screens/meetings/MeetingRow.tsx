@@ -12,16 +12,18 @@ import { useMeetingSeries } from './useMeetingSeries';
 interface MeetingRowProps {
   meeting: MeetingSummary;
   isPast?: boolean;
+  /** The date tile has only the day. */
+  showsMonth?: boolean;
 }
 
-export function MeetingRow({ meeting, isPast = false }: MeetingRowProps): ReactElement {
+export function MeetingRow({ meeting, isPast = false, showsMonth = true }: MeetingRowProps): ReactElement {
   const navigation = useAppNavigation();
   const { timeZone } = useCurrentMember();
   const { id, title, startsAt, location, status } = meeting;
   // A sacrament meeting is usually conducted from paper, and never started in the app.
   const isSacrament = useMeetingSeries(meeting)?.type === 'sacrament';
   const details = [
-    formatInstant(startsAt, timeZone, 'shortDate'),
+    showsMonth && formatInstant(startsAt, timeZone, 'shortDate'),
     formatInstant(startsAt, timeZone, 'time'),
     location,
   ];

@@ -14,6 +14,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { MeetingFields, type MeetingValues } from './MeetingFields';
 import { DEFAULT_TIME, formatWeekday, getWeekday, getWeekOfMonth, type Repetition } from './recurrence';
 import { RepetitionField } from './RepetitionField';
+import { SameDayNotice } from './SameDayNotice';
 import { chooseSeriesOfType, type SeriesChoice, SeriesFields } from './SeriesFields';
 
 interface NewMeetingFormProps {
@@ -41,7 +42,7 @@ export function NewMeetingForm({ seriesList, initialSeriesId }: NewMeetingFormPr
   );
   const [edits, setEdits] = useState<Partial<MeetingValues>>({});
   const [repetition, setRepetition] = useState<Repetition>('never');
-  const [areErrorsVisible, setAreErrorsVisible] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const { discardDialog, allowLeaving } = useDiscardGuard(Object.keys(edits).length > 0);
 
   const { recurrence, standingItems } = findSchedule(schedules, series.id ?? '');
@@ -49,6 +50,7 @@ export function NewMeetingForm({ seriesList, initialSeriesId }: NewMeetingFormPr
     ({ id, recordingAllowed }) => id === series.id && recordingAllowed,
   );
   const canRepeat = series.id === null || (schedules !== undefined && !recurrence);
+  const isRepeating = canRepeat && repetition !== 'never';
   // A field follows the chosen series until the user edits it.
   const values: MeetingValues = {
     title: series.name,
@@ -76,7 +78,7 @@ export function NewMeetingForm({ seriesList, initialSeriesId }: NewMeetingFormPr
   }
 
   function saveMeeting(status: 'draft' | 'scheduled') {
-    setAreErrorsVisible(true);
+    setIsSubmitted(true);
     if (!values.title.trim() || !series.name.trim()) return;
     const seriesId = series.id ?? createSeries();
     const settings = {
@@ -88,7 +90,7 @@ export function NewMeetingForm({ seriesList, initialSeriesId }: NewMeetingFormPr
       { ...settings, seriesId, title: values.title.trim(), startsAt, status },
       standingItems,
     );
-    if (canRepeat && repetition !== 'never') {
+    if (isRepeating) {
       const timing = {
         frequency: repetition,
         weekday,
@@ -113,16 +115,17 @@ export function NewMeetingForm({ seriesList, initialSeriesId }: NewMeetingFormPr
       <MeetingFields
         values={values}
         onChange={(changes) => setEdits({ ...edits, ...changes })}
-        areErrorsVisible={areErrorsVisible}
+        isSubmitted={isSubmitted}
         isRecordingAllowed={isRecordingAllowed}
         seriesFields={
           <SeriesFields
             seriesList={seriesList}
             value={series}
             onChange={setSeries}
-            areErrorsVisible={areErrorsVisible}
+            isSubmitted={isSubmitted}
           />
         }
+        dateNotice={series.id && <SameDayNotice seriesId={series.id} date={values.date} />}
         repetitionField={
           canRepeat && (
             <RepetitionField
@@ -133,7 +136,7 @@ export function NewMeetingForm({ seriesList, initialSeriesId }: NewMeetingFormPr
           )
         }
       />
-      {repetition === 'never' && (
+      {!isRepeating && (
         <Button label={t('meetings.editor.saveDraft')} variant="text" onPress={() => saveMeeting('draft')} />
       )}
       {discardDialog}

@@ -14,7 +14,7 @@ import {
 import { MAX_LENGTH } from '../../lib/api/limits';
 import type { RecurrenceRule } from '../../lib/api/schedules';
 import { formatDate } from '../../lib/dates';
-import { RecordingSwitch } from './MeetingFields';
+import { MeetingRecordingSwitch } from './MeetingFields';
 import {
   DEFAULT_TIME,
   formatWeekday,
@@ -79,7 +79,7 @@ export function RecurrenceFields({
         {rule && <RuleFields rule={rule} onChange={(changes) => onChange({ ...rule, ...changes })} />}
       </FormGroup>
       {rule && isRecordingAllowed && (
-        <RecordingSwitch
+        <MeetingRecordingSwitch
           value={rule.recordingEnabled}
           onChange={(recordingEnabled) => onChange({ ...rule, recordingEnabled })}
         />

@@ -39,16 +39,11 @@ interface SeriesFieldsProps {
   seriesList: readonly Series[];
   value: SeriesChoice;
   onChange: (value: SeriesChoice) => void;
-  areErrorsVisible: boolean;
+  isSubmitted: boolean;
 }
 
 /** The type narrows the series. An admin can name a new series here. */
-export function SeriesFields({
-  seriesList,
-  value,
-  onChange,
-  areErrorsVisible,
-}: SeriesFieldsProps): ReactElement {
+export function SeriesFields({ seriesList, value, onChange, isSubmitted }: SeriesFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { isAdmin, organization } = useCurrentMember();
   const types = SERIES_TYPES.filter((type) => isAdmin || seriesList.some((series) => series.type === type));
@@ -100,7 +95,7 @@ export function SeriesFields({
           onChangeText={(name) => onChange({ ...value, name })}
           maxLength={MAX_LENGTH.name}
           autoCapitalize="words"
-          error={areErrorsVisible && !value.name.trim() ? t('meetings.editor.seriesNameRequired') : null}
+          error={isSubmitted && !value.name.trim() ? t('meetings.editor.seriesNameRequired') : null}
         />
       )}
     </>

@@ -26,10 +26,10 @@ export function StandingItemSheet({
 }: StandingItemSheetProps): ReactElement {
   const { t } = useTranslation();
   const [values, setValues] = useState(item);
-  const [areErrorsVisible, setAreErrorsVisible] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
 
   function saveItem() {
-    setAreErrorsVisible(true);
+    setIsSubmitted(true);
     if (values.title.trim()) onSave({ ...values, title: values.title.trim() });
   }
 
@@ -43,7 +43,7 @@ export function StandingItemSheet({
       <ItemFields
         values={values}
         onChange={(changes) => setValues({ ...values, ...changes })}
-        areErrorsVisible={areErrorsVisible}
+        isSubmitted={isSubmitted}
         isNew={!onRemove}
         seriesMemberIds={seriesMemberIds}
       />

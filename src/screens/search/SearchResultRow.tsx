@@ -12,7 +12,7 @@ import { StatusPill } from '../actions/ActionItemPills';
 
 export const KIND_STYLES: Record<SearchKind, { icon: IconName; tint: TintName }> = {
   meeting: { icon: 'calendar-outline', tint: 'council' },
-  decision: { icon: 'ribbon-outline', tint: 'success' },
+  decision: { icon: 'checkmark-done-outline', tint: 'success' },
   actionItem: { icon: 'checkmark-circle-outline', tint: 'person' },
   transcript: { icon: 'mic-outline', tint: 'sacrament' },
 };

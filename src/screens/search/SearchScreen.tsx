@@ -10,6 +10,7 @@ import {
   SearchField,
   Section,
   Spinner,
+  useIsSpinnerDue,
 } from '../../components';
 import { getErrorMessage } from '../../lib/api/errors';
 import { useIsScreenFocused } from '../../lib/api/queryState';
@@ -19,7 +20,6 @@ import { SearchResultGroups } from './SearchResultGroups';
 import { KIND_STYLES } from './SearchResultRow';
 
 const TYPING_DELAY_MS = 200;
-const SPINNER_DELAY_MS = 2_000;
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
@@ -104,12 +104,7 @@ function ServerResults({ query }: { query: string }) {
 }
 
 function DelayedSpinner() {
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timeout = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, []);
-  return isVisible && <Spinner />;
+  return useIsSpinnerDue() && <Spinner />;
 }
 
 function CachedResults({ query }: { query: string }) {

@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, groupConsecutiveItems, GroupedListScreen, type IconName, ListRow } from '../../components';
+import {
+  EmptyState,
+  groupConsecutiveItems,
+  GroupedListScreen,
+  type IconName,
+  ListRow,
+} from '../../components';
 import { useCurrentMember } from '../../lib/api/me';
 import { type Role, useGetMemberName } from '../../lib/api/members';
 import { type AuditEvent, useAuditEvents } from '../../lib/api/organization';
@@ -59,7 +65,9 @@ export function AuditLogScreen(): ReactElement {
   return (
     <GroupedListScreen
       query={query}
-      groups={groupConsecutiveItems(query.data ?? [], ({ createdAt }) => formatInstant(createdAt, timeZone, 'fullDate'))}
+      groups={groupConsecutiveItems(query.data ?? [], ({ createdAt }) =>
+        formatInstant(createdAt, timeZone, 'fullDate'),
+      )}
       getKey={({ id }) => id}
       renderRow={(event) => (
         <ListRow
@@ -72,10 +80,10 @@ export function AuditLogScreen(): ReactElement {
       )}
       empty={
         <EmptyState
-            icon="time-outline"
-            title={t('settings.audit.emptyTitle')}
-            message={t('settings.audit.emptyMessage')}
-          />
+          icon="time-outline"
+          title={t('settings.audit.emptyTitle')}
+          message={t('settings.audit.emptyMessage')}
+        />
       }
     />
   );

@@ -47,11 +47,11 @@ export function InvitesScreen(): ReactElement {
         renderRow={renderInvite}
         empty={
           <EmptyState
-              icon="person-add-outline"
-              title={t('settings.invites.emptyTitle')}
-              message={t('settings.invites.emptyMessage')}
-              action={creationButton}
-            />
+            icon="person-add-outline"
+            title={t('settings.invites.emptyTitle')}
+            message={t('settings.invites.emptyMessage')}
+            action={creationButton}
+          />
         }
         floatingButton={invites.length > 0 && <FloatingButton {...creationButton} />}
       />

@@ -25,3 +25,14 @@ test('names the series’ members with accounts, and the admins', async () => {
     'Person admin',
   ]);
 });
+
+test('leads an admin to the series’ members', async () => {
+  const { onNavigate } = await renderScreen(() => <MeetingAudience seriesId="series-council" />, {
+    role: 'admin',
+  });
+  await fireEvent.press(await screen.findByRole('button', { name: /Who can see this/ }));
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Choose who attends' }));
+
+  expect(onNavigate).toHaveBeenCalledWith('SeriesEditor', { seriesId: 'series-council' });
+});

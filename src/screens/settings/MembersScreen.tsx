@@ -1,7 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, Avatar, EmptyState, FloatingButton, GroupedListScreen, ListRow, QueryPlaceholder, Screen, SearchField } from '../../components';
+import {
+  ActionSheet,
+  Avatar,
+  EmptyState,
+  FloatingButton,
+  GroupedListScreen,
+  ListRow,
+  QueryPlaceholder,
+  Screen,
+  SearchField,
+} from '../../components';
 import { useCurrentMember } from '../../lib/api/me';
 import { type Member, useMembers } from '../../lib/api/members';
 import { useSeriesList } from '../../lib/api/series';
@@ -35,7 +45,10 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
   const activeMatches = matches.filter(({ active }) => active);
   const groups = [
     { title: t('settings.members.withAccount'), items: activeMatches.filter(({ hasAccount }) => hasAccount) },
-    { title: t('settings.members.withoutAccount'), items: activeMatches.filter(({ hasAccount }) => !hasAccount) },
+    {
+      title: t('settings.members.withoutAccount'),
+      items: activeMatches.filter(({ hasAccount }) => !hasAccount),
+    },
     { title: t('settings.members.deactivated'), items: matches.filter(({ active }) => isAdmin && !active) },
   ];
 
@@ -66,6 +79,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
           <SearchField label={t('settings.members.search')} value={searchText} onChangeText={setSearchText} />
         }
         query={query}
+        filterKey={searchText}
         groups={groups}
         showsCounts
         getKey={({ id }) => id}

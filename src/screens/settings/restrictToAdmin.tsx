@@ -15,10 +15,7 @@ export function restrictToAdmin<Props extends object>(
 
     return (
       <Screen>
-        <NoAccessState
-          title={t('settings.adminOnly.title')}
-          message={t('settings.adminOnly.message')}
-        />
+        <NoAccessState title={t('settings.adminOnly.title')} message={t('settings.adminOnly.message')} />
       </Screen>
     );
   };

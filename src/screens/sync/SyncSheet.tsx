@@ -4,7 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { Button, Card, EmptyState, ErrorNotice, ListRow, Notice, RowGroup, Section, Sheet, Text } from '../../components';
+import {
+  Button,
+  Card,
+  EmptyState,
+  ErrorNotice,
+  ListRow,
+  Notice,
+  RowGroup,
+  Section,
+  Sheet,
+  Text,
+} from '../../components';
 import { getErrorCodeMessage } from '../../lib/api/errors';
 import { useIsOnline, useOfflineState } from '../../lib/offline/hooks';
 import { queueSlice, type RefusedMutation } from '../../lib/offline/slices';
@@ -62,7 +73,10 @@ function RefusedEditCard({ edit: { id, label, text, errorCode } }: { edit: Refus
   const { t } = useTranslation();
   const { sharing } = useServices();
   const dispatch = useDispatch();
-  const share = useMutation({ networkMode: 'always', mutationFn: (value: string) => sharing.shareText(value) });
+  const share = useMutation({
+    networkMode: 'always',
+    mutationFn: (value: string) => sharing.shareText(value),
+  });
 
   return (
     <Card>

@@ -1,13 +1,12 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { spacing, useIsLargeText } from '../../theme';
-
-const MIN_REGULAR_WIDTH = 360;
+import { spacing, useIsLargeText } from '../theme';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 /** Returns the size at which two buttons fit side by side. */
 export function useRowButtonSize(): 'compact' | 'regular' {
-  return useWindowDimensions().width < MIN_REGULAR_WIDTH ? 'compact' : 'regular';
+  return useIsNarrowWindow() ? 'compact' : 'regular';
 }
 
 /** Buttons side by side, stacked when the text is large. */
