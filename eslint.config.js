@@ -56,8 +56,9 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
-    rules: restrictImports(LAYER_ZONES),
+    // Playwright reads a fixture's dependencies from its destructured parameter, which may be empty.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
   {
     files: ['**/*.{ts,tsx}'],

@@ -20,7 +20,9 @@ export function SwitchRow({ value, onChange, isDisabled, ...contentProps }: Swit
     <View style={styles.row}>
       <RowContent {...contentProps} />
       <Switch
-        aria-label={contentProps.title}
+        accessible
+        accessibilityLabel={contentProps.title}
+        accessibilityState={{ checked: value }}
         value={value}
         onValueChange={onChange}
         disabled={isDisabled}

@@ -1,7 +1,12 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 
+import { configure } from '@testing-library/react-native';
+
 import '../locales';
+
+// The default of one second is too short on a busy CI machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(

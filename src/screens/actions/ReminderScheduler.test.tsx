@@ -25,7 +25,7 @@ async function renderReminders() {
 
 async function toggleReminders() {
   const toggle = screen.getByRole('switch', { name: 'Reminders on this phone' });
-  await fireEvent(toggle, 'valueChange', !toggle.props.value);
+  await fireEvent(toggle, 'valueChange', !toggle.props.accessibilityState.checked);
 }
 
 test('nothing is scheduled or asked before opting in', async () => {
