@@ -9,7 +9,7 @@ import { DEV_API_URL } from './apiUrl';
 import { AUTH_REDIRECT_PATH, createBrowserServices } from './services';
 
 // These overrides let one web export serve tests on any port and at any text size.
-const apiUrl = localStorage.getItem('dev.apiUrl') ?? DEV_API_URL;
+const apiUrl = localStorage.getItem('dev.apiUrl') ?? `http://localhost:${new URL(DEV_API_URL).port}`;
 
 function getTextScale() {
   return Number(localStorage.getItem('dev.textScale')) || 1;

@@ -15,7 +15,7 @@ from starlette.types import ASGIApp, Receive, Scope, Send
 from councilbook.core.logging import configure_logging
 from councilbook.http.error_handlers import build_error_response
 from councilbook.main import create_app
-from dev.directory_store import DirectoryObjectStore
+from dev.directory_store import DirectoryObjectStore, request_origin
 from dev.fake_processor import router as fake_processor_router
 from dev.routes import router
 from dev.settings import DevSettings, create_dev_services
@@ -47,17 +47,20 @@ def create_dev_app(settings: DevSettings | None = None) -> Starlette:
             yield
 
     return Starlette(
-        routes=[Mount("/objects", object_store.create_app()), Mount("", _add_failure_switch(api))],
+        routes=[Mount("/objects", object_store.create_app()), Mount("", _wrap_api(api))],
         middleware=[cors],
         lifespan=run_api_lifespan,
     )
 
 
-def _add_failure_switch(api: FastAPI) -> ASGIApp:
+def _wrap_api(api: FastAPI) -> ASGIApp:
+    """Records each request's origin, and applies the failure switch."""
     api.state.failure_status_codes = {}
 
     async def handle_request(scope: Scope, receive: Receive, send: Send) -> None:
-        status_code = api.state.failure_status_codes.get(Headers(scope=scope).get("Authorization"))
+        headers = Headers(scope=scope)
+        request_origin.set(f"{scope['scheme']}://{headers['Host']}")
+        status_code = api.state.failure_status_codes.get(headers.get("Authorization"))
         if status_code is None:
             await api(scope, receive, send)
         else:

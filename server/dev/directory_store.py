@@ -3,6 +3,7 @@
 import shutil
 import uuid
 from collections.abc import Iterator
+from contextvars import ContextVar
 from datetime import timedelta
 from pathlib import Path
 from typing import Any
@@ -14,6 +15,9 @@ from fastapi.responses import FileResponse
 from councilbook.auth.tokens import ALGORITHM, load_signing_key
 from councilbook.core.clock import get_current_time
 from councilbook.core.settings import Settings
+
+# The preview and a phone reach the API at different addresses, and each needs URLs on its own.
+request_origin: ContextVar[str] = ContextVar("request_origin")
 
 
 class DirectoryObjectStore:
@@ -77,7 +81,7 @@ class DirectoryObjectStore:
     def _sign_url(self, claims: dict[str, Any], expires_in_sec: int) -> str:
         expiry = get_current_time() + timedelta(seconds=expires_in_sec)
         token = jwt.encode({**claims, "exp": expiry}, load_signing_key(self._settings))
-        return f"{self._settings.public_url}/objects/{token}"
+        return f"{request_origin.get(self._settings.public_url)}/objects/{token}"
 
     def _verify_token(self, token: str, method: str) -> dict[str, Any]:
         try:
