@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   DateField,
-  EmptyState,
   FormGroup,
+  NoAccessState,
   Notice,
   QueryPlaceholder,
   Screen,
@@ -132,7 +132,7 @@ export function CallingEditorScreen({ navigation, route }: ScreenProps<'CallingE
   if (!isLeader) {
     return (
       <Screen>
-        <EmptyState icon="lock-closed-outline" tint="neutral" title={t('callings.editor.leadersOnly')} />
+        <NoAccessState title={t('callings.editor.leadersOnly')} />
       </Screen>
     );
   }
