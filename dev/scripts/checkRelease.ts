@@ -36,7 +36,7 @@ function findDevelopmentSourcesInBundles(): string[] {
 
 function findDevelopmentTextInWheel(): string[] {
   const directory = path.join(outputDirectory, 'server');
-  runCommand('poetry', '-C', 'server', 'build', '--format=wheel', `--output=${directory}`);
+  runCommand('poetry', '-P', 'server', 'build', '--format=wheel', `--output=${directory}`);
   const contentDirectory = path.join(outputDirectory, 'wheel');
   runCommand('server/.venv/bin/python', '-m', 'zipfile', '--extract', ...listFiles(directory), contentDirectory);
   return listFiles(contentDirectory).filter((filePath) => DEVELOPMENT_TEXT_PATTERN.test(readFileSync(filePath, 'utf8')));

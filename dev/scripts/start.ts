@@ -38,7 +38,7 @@ function runStep(command: string, ...commandArguments: string[]): void {
 }
 
 if (!existsSync(PYTHON)) {
-  console.error('server/.venv is missing. Run `poetry -C server install` first.');
+  console.error('server/.venv is missing. Run `poetry -P server install` first.');
   process.exit(1);
 }
 runStep(PYTHON, '-m', 'dev', 'prepare-database');

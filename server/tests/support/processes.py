@@ -50,7 +50,11 @@ class ChildProcess:
         self._process.wait()
 
     def __enter__(self):
-        self.start()
+        try:
+            self.start()
+        except TimeoutError:
+            self.kill()
+            raise
         return self
 
     def __exit__(self, *_):
