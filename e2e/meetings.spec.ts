@@ -82,3 +82,9 @@ test('a cancelled meeting leaves Home', async ({ ward, openApp }) => {
 
   await expect(page.getByRole('button', { name: 'Create meeting' })).toBeVisible();
 });
+
+test('a truncated link says that it is broken', async ({ ward, openApp }) => {
+  const page = await openApp(ward.people.bishop, `/meetings/${randomUUID().slice(0, 20)}`);
+
+  await expect(page.getByRole('heading', { name: 'This link doesn’t work' })).toBeVisible();
+});

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../lib/api/errors';
+import { ApiError, getErrorMessage } from '../lib/api/errors';
 import type { QueryState } from '../lib/api/queryState';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
@@ -29,6 +29,17 @@ export function QueryPlaceholder({ query, noAccessMessage }: QueryPlaceholderPro
         tint="warning"
         title={t('sync.notCached.title')}
         message={t('sync.notCached.message')}
+      />
+    );
+  }
+  // The user types no input of these reads, so this error means a malformed id in a deep link.
+  if (query.error instanceof ApiError && query.error.code === 'invalid_input') {
+    return (
+      <EmptyState
+        icon="unlink-outline"
+        tint="neutral"
+        title={t('sync.brokenLink.title')}
+        message={t('sync.brokenLink.message')}
       />
     );
   }

@@ -52,7 +52,7 @@ export function SummaryCard({ agenda }: { agenda: Agenda }): ReactElement {
           </View>
         )}
       </View>
-      {items.length > 0 && (
+      {items.length > 0 && meeting.status !== 'cancelled' && (
         <View style={styles.totals}>
           <Text variant="secondary">{describeAgendaLength(items)}</Text>
           <Text variant="label" color="primary">

@@ -86,3 +86,9 @@ test('an admin is reminded of a leader who is in no series', async () => {
   });
   expect(await screen.findByText('Add Maria Santos to a series')).toBeOnTheScreen();
 });
+
+test('a leader in no series is told whom to ask, in place of Create meeting', async () => {
+  await renderHome([], 'leader', { 'GET /series': [] });
+  await screen.findByText(/Ask your admin to add you/);
+  expect(screen.queryByRole('button', { name: 'Create meeting' })).toBeNull();
+});

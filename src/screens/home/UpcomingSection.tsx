@@ -20,11 +20,18 @@ export function UpcomingSection({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { isLeader } = useCurrentMember();
-  const hasSacramentSeries = useSeriesList().data?.some(({ type }) => type === 'sacrament');
+  const { isLeader, isAdmin } = useCurrentMember();
+  const seriesList = useSeriesList().data;
+  const needsSeries = isLeader && !isAdmin && seriesList?.length === 0;
+  const hasSacramentSeries = seriesList?.some(({ type }) => type === 'sacrament');
   const [nextMeeting, ...laterMeetings] = meetings.slice(0, VISIBLE_MEETING_COUNT);
   const hasPastMeetings = Boolean(useMeetingList('past', { isEnabled: !nextMeeting }).data?.length);
   const createAction = { label: t('meetings.create'), onPress: () => navigation.navigate('MeetingEditor') };
+
+  function getEmptyMessage() {
+    if (needsSeries) return t('home.empty.noSeries');
+    return t(isLeader && !hasPastMeetings ? 'home.empty.leader' : 'home.empty.member');
+  }
 
   return (
     <Section title={nextMeeting && t(nextMeeting.status === 'live' ? 'home.happeningNow' : 'home.upNext')}>
@@ -35,8 +42,8 @@ export function UpcomingSection({
           <EmptyState
             icon="calendar-outline"
             title={t(hasPastMeetings ? 'meetings.list.empty.upcoming' : 'home.empty.title')}
-            message={t(isLeader && !hasPastMeetings ? 'home.empty.leader' : 'home.empty.member')}
-            action={isLeader ? createAction : undefined}
+            message={getEmptyMessage()}
+            action={isLeader && !needsSeries ? createAction : undefined}
           />
         </Card>
       )}
