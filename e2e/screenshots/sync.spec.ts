@@ -28,6 +28,7 @@ test('waiting and refused edits', async ({ ward, openApp }) => {
 test('unreadable storage', async ({ ward, openApp }) => {
   const page = await openApp(ward.people.bishop);
   await page.evaluate(() => localStorage.setItem('secure.credentials.v1', '{'));
+  // The preview's crash reporter logs the expected storage error, which would fail the test.
   await page.addInitScript(() => (console.error = () => {}));
   await page.reload();
   await expect(page.getByText('Couldn’t open your saved data')).toBeVisible();

@@ -29,7 +29,7 @@ export function PersonChip({
   const chip = (
     <View style={[styles.chip, name ? styles.assigned : styles.unassigned]}>
       <Icon name={name ? 'person-outline' : 'person-add-outline'} size={14} tint={tint} />
-      <Text variant="chip" tint={tint} style={styles.label}>
+      <Text variant="chip" tint={tint} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
     </View>

@@ -5,6 +5,7 @@ import { createStyles, spacing, type TintName, useIsLargeText } from '../theme';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 export interface RowContentProps {
   /** A string, or an element such as HighlightedText. */
@@ -16,7 +17,7 @@ export interface RowContentProps {
   /** Drawn in a circle of `tint` before the text. */
   icon?: IconName;
   tint?: TintName;
-  /** A string or non-interactive content after the text; it moves below the text at large font sizes. */
+  /** A string or non-interactive content after the text; it moves below the text when the row is too narrow. */
   trailing?: ReactNode;
   isDestructive?: boolean;
   /** Non-interactive content below the subtitle, such as pills. */
@@ -37,6 +38,8 @@ export function RowContent({
 }: RowContentProps): ReactElement {
   const styles = useRowStyles();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
+  const isTrailingBelow = isLargeText || (isNarrow && Boolean(subtitle));
   const trailingContent =
     typeof trailing === 'string' ? <Text variant="secondary">{trailing}</Text> : trailing;
 
@@ -55,9 +58,9 @@ export function RowContent({
         </Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
         {Children.toArray(children).some(Boolean) ? <View style={styles.details}>{children}</View> : null}
-        {trailingContent && isLargeText ? <View style={styles.details}>{trailingContent}</View> : null}
+        {trailingContent && isTrailingBelow ? <View style={styles.details}>{trailingContent}</View> : null}
       </View>
-      {trailingContent && !isLargeText ? <View style={styles.trailing}>{trailingContent}</View> : null}
+      {trailingContent && !isTrailingBelow ? <View style={styles.trailing}>{trailingContent}</View> : null}
     </>
   );
 }

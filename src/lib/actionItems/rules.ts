@@ -5,7 +5,7 @@ import { countDays } from '../dates';
 export type ActionItem = Schemas['ActionItemRead'];
 export type ActionItemStatus = Schemas['ActionItemStatus'];
 export type ActionItemScope = Schemas['ActionItemScope'];
-export type StatusFilter = Schemas['ActionItemStatusFilter'];
+type StatusFilter = Schemas['ActionItemStatusFilter'];
 
 export interface ActionItemFilter {
   /** Defaults to 'all' within a meeting or series, and otherwise to 'mine'. */

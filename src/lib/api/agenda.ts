@@ -18,7 +18,7 @@ import { useApiQuery } from './useApiQuery';
 
 export type Agenda = Schemas['AgendaRead'];
 export type AgendaItem = Schemas['AgendaItemRead'];
-export type AgendaItemFields = Omit<Schemas['AgendaItemCreate'], 'id' | 'meetingId'>;
+type AgendaItemFields = Omit<Schemas['AgendaItemCreate'], 'id' | 'meetingId'>;
 
 export const AGENDA_POLL_INTERVAL_MS = 3_000;
 export const ITEM_MINUTES = { min: 1, max: 120, default: 5 } as const;
@@ -59,7 +59,7 @@ export function useAgenda(
   );
 }
 
-export interface AgendaItemActions {
+interface AgendaItemActions {
   addItem(meetingId: string, fields: AgendaItemFields): void;
   /** Pass only the fields that the user changed, so that others' edits of the rest survive. */
   updateItem(item: AgendaItem, changes: Schemas['AgendaItemPatch']): void;
@@ -115,7 +115,7 @@ export function useAgendaItemActions(): AgendaItemActions {
   };
 }
 
-export interface LiveActions {
+interface LiveActions {
   startMeeting(): void;
   changeCurrentItem(itemId: string | null, finishedItemId?: string): void;
   endMeeting(): void;

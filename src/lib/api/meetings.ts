@@ -14,7 +14,7 @@ import { type ListState, useApiList } from './useApiList';
 export type Meeting = Schemas['MeetingRead'];
 export type MeetingSummary = Schemas['MeetingSummary'];
 export type MeetingStatus = Schemas['MeetingStatus'];
-export type MeetingPeriod = Schemas['MeetingPeriod'];
+type MeetingPeriod = Schemas['MeetingPeriod'];
 
 export function isPlanned({ status }: MeetingSummary): boolean {
   return status === 'draft' || status === 'scheduled';
@@ -78,7 +78,7 @@ export function useMeetingList(
   return { ...list, data };
 }
 
-export interface MeetingActions {
+interface MeetingActions {
   /** Returns the new meeting's id. */
   createMeeting(
     fields: Omit<Schemas['MeetingCreate'], 'id' | 'agendaItemIds'>,

@@ -135,11 +135,11 @@ function CurrentItemCard({
         )}
       </View>
       <View>
-        <Text role="heading" variant="display">
+        <Text role="heading" variant="display" numberOfLines={3}>
           {item.title}
         </Text>
         {presenterName && (
-          <Text variant="header" color="link">
+          <Text variant="header" color="link" numberOfLines={1}>
             {presenterName}
           </Text>
         )}
