@@ -117,7 +117,10 @@ export class SimulatedPhone {
   async pollAgenda() {
     const sequence = this.offlineStore.store.getState().cache.lastSequence;
     const path = { meeting_id: this.options.meetingId };
-    this.snapshot = { sequence, agenda: await createApi(this.login).call('GET /meetings/{meeting_id}/agenda', { path }) };
+    this.snapshot = {
+      sequence,
+      agenda: await createApi(this.login).call('GET /meetings/{meeting_id}/agenda', { path }),
+    };
   }
 
   async restart() {
