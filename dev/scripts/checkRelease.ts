@@ -11,7 +11,12 @@ const DEVELOPMENT_TEXT_PATTERN = /test.login|outbox|sample.ward|development-only
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'councilbook-release-'));
 
 function runCommand(command: string, ...commandArguments: string[]): void {
-  const env = { API_URL: 'https://api.example.org', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env };
+  const env = {
+    API_URL: 'https://api.example.org',
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    ...process.env,
+  };
   execFileSync(command, commandArguments, { env, stdio: ['ignore', 'ignore', 'inherit'] });
 }
 
@@ -23,7 +28,15 @@ function listFiles(directory: string): string[] {
 
 function findDevelopmentSourcesInBundles(): string[] {
   const directory = path.join(outputDirectory, 'app');
-  runCommand('npx', 'expo', 'export', '--platform=ios', '--platform=android', '--source-maps=external', `--output-dir=${directory}`);
+  runCommand(
+    'npx',
+    'expo',
+    'export',
+    '--platform=ios',
+    '--platform=android',
+    '--source-maps=external',
+    `--output-dir=${directory}`,
+  );
   const bundlePaths = listFiles(directory).filter((filePath) => filePath.endsWith('.hbc'));
   if (bundlePaths.length !== 2) throw new Error(`Expected 2 Hermes bundles, found ${bundlePaths.length}`);
   return bundlePaths.flatMap((bundlePath) => {
@@ -38,13 +51,23 @@ function findDevelopmentTextInWheel(): string[] {
   const directory = path.join(outputDirectory, 'server');
   runCommand('poetry', '-P', 'server', 'build', '--format=wheel', `--output=${directory}`);
   const contentDirectory = path.join(outputDirectory, 'wheel');
-  runCommand('server/.venv/bin/python', '-m', 'zipfile', '--extract', ...listFiles(directory), contentDirectory);
-  return listFiles(contentDirectory).filter((filePath) => DEVELOPMENT_TEXT_PATTERN.test(readFileSync(filePath, 'utf8')));
+  runCommand(
+    'server/.venv/bin/python',
+    '-m',
+    'zipfile',
+    '--extract',
+    ...listFiles(directory),
+    contentDirectory,
+  );
+  return listFiles(contentDirectory).filter((filePath) =>
+    DEVELOPMENT_TEXT_PATTERN.test(readFileSync(filePath, 'utf8')),
+  );
 }
 
 try {
   const offendingFiles = [...findDevelopmentSourcesInBundles(), ...findDevelopmentTextInWheel()];
-  if (offendingFiles.length > 0) throw new Error(`The release holds development code:\n${offendingFiles.join('\n')}`);
+  if (offendingFiles.length > 0)
+    throw new Error(`The release holds development code:\n${offendingFiles.join('\n')}`);
 } finally {
   rmSync(outputDirectory, { recursive: true });
 }
