@@ -6,14 +6,14 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 from sqlalchemy import select
-from tests.support.processes import wait_until
-from tests.support.s3_server import run_s3_server
 
 from councilbook.jobs.models import Job
 from dev.databases import delete_redis_keys
 from dev.factories import insert_meeting
 from dev.settings import DevSettings
+from tests.support.processes import wait_until
 from tests.support.production_stack import run_production_stack
+from tests.support.s3_server import run_s3_server
 from tests.support.sign_in import submit_email
 
 

@@ -13,8 +13,8 @@ from urllib.parse import parse_qs, urlsplit
 import httpx2
 from aiosmtpd.controller import Controller
 from pydantic import SecretStr
-from tests.support.processes import ChildProcess, find_free_port, is_port_open, wait_until
 
+from tests.support.processes import ChildProcess, find_free_port, is_port_open, wait_until
 from tests.support.sign_in import exchange_code, submit_code, submit_email
 
 CLI = Path(sys.executable).with_name("councilbook")

@@ -57,7 +57,7 @@ def _decode_file(content: bytes) -> str:
 
 
 def _find_delimiter(text: str) -> str:
-    """Returns the first of `DELIMITERS` that is common in `text`. The comma is last, because names hold one."""
+    """Returns the first of `DELIMITERS` that is common in `text`. The comma is last: names hold one."""
     lines = [line for line in text.splitlines() if line.strip()]
     line_counts = {delimiter: sum(delimiter in line for line in lines) for delimiter in DELIMITERS}
     return next(
